@@ -1,0 +1,90 @@
+"""Corrects a learner's spelling and grammar without a language model."""
+
+import re
+from threading import Lock
+
+import wordfreq
+
+from myna.content.corrections import ACCENT_REASON_ID, SPELLING_REASON_ID, CorrectionContent
+from myna.corrections.edits import (
+    CorrectionResult,
+    Edit,
+    EditBuffer,
+    EditKind,
+    apply_edits,
+    format_reason,
+)
+from myna.corrections.grammar import GrammarChecker
+from myna.corrections.lexicon import Lexicon
+from myna.corrections.spelling import SpellChecker, strip_accents
+from myna.corrections.tokens import Token, Tokenizer, normalize_word
+from myna.languages import TargetLanguage
+
+_SENTENCE = re.compile(r"\S.*?(?:[.!?…](?=\s)|$)", re.MULTILINE)
+
+
+class Corrector:
+    """Safe to share between threads. Each language's dictionaries load on first use."""
+
+    def __init__(self, content: CorrectionContent) -> None:
+        self._content = content
+        self._correctors: dict[TargetLanguage, _SentenceCorrector] = {}
+        self._locks = {language: Lock() for language in TargetLanguage}
+
+    def warm_up(self) -> None:
+        """Load every language, so that no later call waits for its dictionaries."""
+        for language in TargetLanguage:
+            self._get_corrector(language)
+
+    def correct_text(
+        self, text: str, target_language: TargetLanguage, is_spoken: bool = False
+    ) -> CorrectionResult:
+        """With `is_spoken`, spelling is not checked, because it is the recognizer's."""
+        corrector = self._get_corrector(target_language)
+        edits = [
+            edit.shift_span(sentence.start())
+            for sentence in _SENTENCE.finditer(text)
+            for edit in corrector.find_edits(sentence[0], is_spoken)
+        ]
+        return CorrectionResult(apply_edits(text, edits), edits)
+
+    def _get_corrector(self, language: TargetLanguage) -> "_SentenceCorrector":
+        with self._locks[language]:
+            if language not in self._correctors:
+                self._correctors[language] = _SentenceCorrector(self._content, language)
+            return self._correctors[language]
+
+
+class _SentenceCorrector:
+    def __init__(self, content: CorrectionContent, language: TargetLanguage) -> None:
+        language_content = content.languages[language]
+        settings = language_content.spelling
+        # The small list has the words above Zipf 3 and takes a tenth of the large list's memory.
+        frequencies = wordfreq.get_frequency_dict(language.value, wordlist="small")
+        lexicon = Lexicon(language_content, frequencies)
+        self._reasons = content.reasons
+        self._tokenizer = Tokenizer(lexicon, capitalizes_nouns=settings.capitalizes_nouns)
+        self._spell_checker = SpellChecker(language, settings, lexicon, frequencies)
+        self._grammar_checker = GrammarChecker(
+            language_content.rules, content.reasons, lexicon, self._tokenizer
+        )
+
+    def find_edits(self, sentence: str, is_spoken: bool) -> list[Edit]:
+        buffer = EditBuffer(sentence)
+        if not is_spoken:
+            for token in reversed(self._tokenizer.tokenize_sentence(sentence)):
+                if suggestion := self._spell_checker.suggest_spelling(token):
+                    buffer.apply_edit(self._build_spelling_edit(token, suggestion))
+        self._grammar_checker.apply_rules(buffer, is_spoken=is_spoken)
+        # A later rule can undo an earlier edit.
+        return [
+            edit
+            for edit in buffer.edits
+            if normalize_word(edit.replacement) != normalize_word(sentence[edit.start : edit.end])
+        ]
+
+    def _build_spelling_edit(self, token: Token, suggestion: str) -> Edit:
+        is_accent_edit = strip_accents(token.text) == strip_accents(suggestion)
+        rule_id = ACCENT_REASON_ID if is_accent_edit else SPELLING_REASON_ID
+        reason = format_reason(self._reasons[rule_id], f"{token.text} → {suggestion}")
+        return Edit(token.start, token.end, suggestion, rule_id, EditKind.SPELLING, reason)

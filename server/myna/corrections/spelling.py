@@ -1,0 +1,136 @@
+"""Suggests the spelling of words that no dictionary knows."""
+
+import re
+import unicodedata
+from collections import defaultdict
+from collections.abc import Iterable
+from functools import lru_cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+from simplemma.strategies.dictionaries import LOW_MEMORY_DICTIONARY_FACTORY
+
+from myna.content.corrections import SpellingFile, split_words
+from myna.corrections.lexicon import Lexicon
+from myna.corrections.tokens import Token, copy_capitalization, is_capitalized
+from myna.languages import TargetLanguage
+
+MIN_ZIPF_LEAD = 0.7
+MIN_WORD_LENGTH = 3
+MIN_TYPO_WORD_LENGTH = 5
+MIN_CAPITALIZED_TYPO_WORD_LENGTH = 7
+MIN_COMPOUND_PART_LENGTH = 3
+MAX_WORD_LENGTH = 30
+SUGGESTION_CACHE_SIZE = 10_000
+
+_COMBINING_MARK = re.compile("[\u0300-\u036f]")
+_REPEATED_LETTER = re.compile(r"(.)\1+")
+
+
+def strip_accents(word: str) -> str:
+    return _COMBINING_MARK.sub("", unicodedata.normalize("NFD", word))
+
+
+class SpellChecker:
+    def __init__(
+        self,
+        language: TargetLanguage,
+        settings: SpellingFile,
+        lexicon: Lexicon,
+        frequencies: dict[str, float],
+    ) -> None:
+        self._dictionary = LOW_MEMORY_DICTIONARY_FACTORY.get_dictionary(language.value)
+        self._settings = settings
+        self._lexicon = lexicon
+        self._frequencies = frequencies
+        self._accepted_words = frozenset(split_words(settings.accepted_words))
+        self._attached_suffixes = split_words(settings.attached_suffixes)
+        self._words_by_sound: defaultdict[str, list[str]] = defaultdict(list)
+        self._words_by_initial: defaultdict[str, list[str]] = defaultdict(list)
+        # wordfreq folds "ß" to "ss", so the lexicon's spelling of a word takes precedence.
+        spellings = {word.casefold(): word for word in lexicon}
+        for folded_word in filter(str.isalpha, frequencies):
+            word = spellings.get(folded_word, folded_word)
+            self._words_by_sound[self._get_sound_key(word)].append(word)
+            self._words_by_initial[word[0]].append(word)
+        self._get_suggestion = lru_cache(SUGGESTION_CACHE_SIZE)(self._find_suggestion)
+
+    def suggest_spelling(self, token: Token) -> str | None:
+        word = token.analysis.word
+        if not word.isalpha() or not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH:
+            return None
+        may_be_name = not token.text.islower()
+        if may_be_name and not (token.is_initial or self._settings.capitalizes_nouns):
+            return None
+        suggestion = self._get_suggestion(word, may_be_name)
+        if suggestion is None or (
+            may_be_name and not self._is_common_word(suggestion, token.is_initial)
+        ):
+            return None
+        return copy_capitalization(token.text, suggestion)
+
+    def _find_suggestion(self, word: str, may_be_name: bool) -> str | None:
+        if self._is_known(word):
+            return None
+        homophones = self._words_by_sound.get(self._get_sound_key(word), [])
+        accented = [other for other in homophones if strip_accents(other) == strip_accents(word)]
+        if suggestion := self._select_leader(word, accented):
+            return suggestion
+        # A frequent word that the dictionary lacks is a name, a loanword or slang.
+        if word.casefold() in self._frequencies:
+            return None
+        if suggestion := self._select_leader(word, homophones):
+            return suggestion
+        min_length = MIN_CAPITALIZED_TYPO_WORD_LENGTH if may_be_name else MIN_TYPO_WORD_LENGTH
+        if len(word) < min_length or self._has_attached_suffix(word) or self._is_compound(word):
+            return None
+        choices = self._words_by_initial.get(word[0], [])
+        neighbors = process.extract(word, choices, scorer=OSA.distance, score_cutoff=1, limit=None)
+        return self._select_leader(word, (neighbor for neighbor, _, _ in neighbors))
+
+    def _select_leader(self, word: str, candidates: Iterable[str]) -> str | None:
+        """Return the known candidate that leads the others and `word` by MIN_ZIPF_LEAD."""
+        known = sorted(filter(self._is_known, candidates), key=self._get_frequency, reverse=True)
+        if not known:
+            return None
+        leader, *others = known
+        rival_frequency = max(map(self._get_frequency, [word, *others]))
+        has_lead = self._get_frequency(leader) >= rival_frequency * 10**MIN_ZIPF_LEAD
+        return leader if has_lead else None
+
+    def _get_frequency(self, word: str) -> float:
+        return self._frequencies.get(word.casefold(), 0)
+
+    def _get_sound_key(self, word: str) -> str:
+        key = strip_accents(word)
+        for spelling, sound in self._settings.similar_spellings.items():
+            key = key.replace(spelling, sound)
+        return _REPEATED_LETTER.sub(r"\1", key)
+
+    def _is_known(self, word: str) -> bool:
+        return (
+            word in self._lexicon
+            or word in self._accepted_words
+            or word in self._dictionary
+            or word.capitalize() in self._dictionary
+        )
+
+    def _is_common_word(self, word: str, is_initial: bool) -> bool:
+        """Return whether `word` is certain enough to replace a token that may be a name."""
+        readings = self._lexicon.get_readings(word)
+        if is_initial:
+            return any(item.lemma_keys or not is_capitalized(item.form.text) for item in readings)
+        return any(item.lemma_keys for item in readings)
+
+    def _has_attached_suffix(self, word: str) -> bool:
+        stems = [word.removesuffix(end) for end in self._attached_suffixes if word.endswith(end)]
+        return any(self._is_known(strip_accents(stem)) for stem in stems if stem)
+
+    def _is_compound(self, word: str) -> bool:
+        split_indexes = range(MIN_COMPOUND_PART_LENGTH, len(word) - MIN_COMPOUND_PART_LENGTH)
+        return self._settings.joins_compounds and any(
+            self._get_frequency(word[index:])
+            and self._is_known(word[index:])
+            and (self._is_known(word[:index]) or self._has_attached_suffix(word[:index]))
+            for index in split_indexes
+        )

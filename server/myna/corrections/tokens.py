@@ -1,0 +1,106 @@
+"""Splits a sentence into tokens and attaches their readings."""
+
+import re
+import unicodedata
+from collections.abc import Iterator
+from dataclasses import dataclass
+from functools import lru_cache
+from typing import NamedTuple
+
+from myna.corrections.lexicon import Lexicon, Reading
+from myna.corrections.paradigms import Form
+from myna.corrections.tags import GUESSED, NAME, UNKNOWN, WORD, Tags
+
+SENTENCE_START = "^"
+SENTENCE_END = "$"
+ANALYSIS_CACHE_SIZE = 2000
+
+_APOSTROPHE = re.compile("['’‘ʼ´`]")
+_LETTERS = r"[\w\u0300-\u036f]+"
+# Addresses, times and hyphenated words stay in one token, so that no rule edits a part of them.
+_TOKEN = re.compile(rf"{_LETTERS}(?:(?:{_APOSTROPHE.pattern}|[-.:/@]+){_LETTERS})*|\S")
+
+
+@dataclass(frozen=True)
+class Analysis:
+    word: str
+    """Lowercase, in NFC, with straight apostrophes."""
+    readings: list[tuple[Tags, Reading]]
+    """Each reading with the keys that a pattern can select it by."""
+    keys: Tags
+    """The keys of all readings."""
+
+
+class Token(NamedTuple):
+    text: str
+    start: int
+    end: int
+    is_initial: bool
+    analysis: Analysis
+
+
+def normalize_word(text: str) -> str:
+    return _APOSTROPHE.sub("'", unicodedata.normalize("NFC", text)).lower()
+
+
+def is_capitalized(text: str) -> bool:
+    return text[:1].isupper()
+
+
+def copy_capitalization(source: str, text: str) -> str:
+    if source.isupper() and sum(map(str.isalpha, source)) > 1:
+        return text.upper()
+    return text[:1].upper() + text[1:] if is_capitalized(source) else text
+
+
+class Tokenizer:
+    def __init__(self, lexicon: Lexicon, *, capitalizes_nouns: bool) -> None:
+        self._lexicon = lexicon
+        self._capitalizes_nouns = capitalizes_nouns
+        self._get_analysis = lru_cache(ANALYSIS_CACHE_SIZE)(self._analyze_word)
+
+    def tokenize_sentence(self, sentence: str) -> list[Token]:
+        """Return the tokens of `sentence` between two empty boundary tokens."""
+        has_mixed_case = not sentence.isupper() and not sentence[1:].islower()
+        tokens = [Token("", 0, 0, False, self._get_analysis(SENTENCE_START, False))]
+        is_initial = True
+        for start, end in self._find_spans(sentence):
+            text = sentence[start:end]
+            analysis = self._get_analysis(text, has_mixed_case and not is_initial)
+            tokens.append(Token(text, start, end, is_initial, analysis))
+            is_initial = is_initial and WORD not in analysis.keys
+        end = tokens[-1].end
+        return [*tokens, Token("", end, end, False, self._get_analysis(SENTENCE_END, False))]
+
+    def _find_spans(self, sentence: str) -> Iterator[tuple[int, int]]:
+        for match in _TOKEN.finditer(sentence):
+            start, end = match.span()
+            for apostrophe in _APOSTROPHE.finditer(sentence, start, end + 1):
+                if normalize_word(sentence[start : apostrophe.end()]) in self._lexicon:
+                    yield start, apostrophe.end()
+                    start = apostrophe.end()
+            if start < end:
+                yield start, end
+
+    def _analyze_word(self, text: str, is_case_significant: bool) -> Analysis:
+        word = normalize_word(text)
+        readings = self._lexicon.get_readings(word)
+        word_keys = {word, *self._lexicon.get_shape_tags(word)}
+        if word[0].isalnum():
+            word_keys.add(WORD)
+        fallback_tag = UNKNOWN
+        if is_case_significant:
+            same_case = [reading for reading in readings if self._has_same_case(reading, text)]
+            if same_case:
+                readings = same_case
+            elif is_capitalized(text):
+                readings, fallback_tag = [], NAME
+                word_keys.remove(word)
+        readings = readings or [Reading(Form(text, frozenset({fallback_tag})), frozenset(), ())]
+        keyed = [(item.form.tags.union(item.lemma_keys, word_keys), item) for item in readings]
+        return Analysis(word, keyed, frozenset().union(*(keys for keys, _ in keyed)))
+
+    def _has_same_case(self, reading: Reading, text: str) -> bool:
+        if GUESSED in reading.lemma_keys and self._capitalizes_nouns:
+            return True
+        return is_capitalized(reading.form.text) == is_capitalized(text)
