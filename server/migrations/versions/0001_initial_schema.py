@@ -1,0 +1,150 @@
+"""Create the initial schema."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "sign_in_codes",
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
+        sa.PrimaryKeyConstraint("email"),
+    )
+    op.create_table(
+        "users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("display_name", sa.String(), nullable=True),
+        sa.Column(
+            "ui_language",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                "ru",
+                name="interfacelanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "theme",
+            sa.Enum("system", "light", "dark", name="theme", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("reminder_time", sa.String(), nullable=True),
+        sa.Column("timezone", sa.String(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        "ix_users_email",
+        "users",
+        ["email"],
+        unique=True,
+        postgresql_where=sa.text("deleted_at IS NULL"),
+    )
+    op.create_table(
+        "enrollments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("A1", "A2", "B1", "B2", "C1", "C2", name="level", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "goal",
+            sa.Enum(
+                "travel",
+                "work",
+                "relocation",
+                "exam",
+                "fluency",
+                name="goal",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("placement_done", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("user_id", "target_lang"),
+    )
+    op.create_index(
+        "ix_enrollments_active",
+        "enrollments",
+        ["user_id"],
+        unique=True,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
+        "entitlements",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "tier",
+            sa.Enum("free", "trial", "premium", name="tier", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column(
+            "plan",
+            sa.Enum("monthly", "yearly", name="plan", native_enum=False, length=32),
+            nullable=True,
+        ),
+        sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("trial_used", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
+        "purchases",
+        sa.Column("transaction_id", sa.String(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("transaction_id"),
+    )
+    op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+
+
+def downgrade() -> None:
+    op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
+    op.drop_table("purchases")
+    op.drop_table("entitlements")
+    op.drop_index(
+        "ix_enrollments_active", table_name="enrollments", postgresql_where=sa.text("active")
+    )
+    op.drop_table("enrollments")
+    op.drop_index(
+        "ix_users_email", table_name="users", postgresql_where=sa.text("deleted_at IS NULL")
+    )
+    op.drop_table("users")
+    op.drop_table("sign_in_codes")
