@@ -1,6 +1,7 @@
 """Create the initial schema."""
 
 import sqlalchemy as sa
+import sqlmodel
 from alembic import op
 
 revision = "0001"
@@ -10,8 +11,8 @@ down_revision = None
 def upgrade() -> None:
     op.create_table(
         "sign_in_codes",
-        sa.Column("email", sa.String(), nullable=False),
-        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("expires_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("failed_attempt_count", sa.Integer(), nullable=False),
         sa.PrimaryKeyConstraint("email"),
@@ -19,8 +20,8 @@ def upgrade() -> None:
     op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("email", sa.String(), nullable=False),
-        sa.Column("display_name", sa.String(), nullable=True),
+        sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("display_name", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
         sa.Column(
             "ui_language",
             sa.Enum(
@@ -42,8 +43,8 @@ def upgrade() -> None:
             sa.Enum("system", "light", "dark", name="theme", native_enum=False, length=32),
             nullable=False,
         ),
-        sa.Column("reminder_time", sa.String(), nullable=True),
-        sa.Column("timezone", sa.String(), nullable=False),
+        sa.Column("reminder_time", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.Column("deleted_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
         sa.PrimaryKeyConstraint("id"),
@@ -127,7 +128,7 @@ def upgrade() -> None:
     )
     op.create_table(
         "purchases",
-        sa.Column("transaction_id", sa.String(), nullable=False),
+        sa.Column("transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("transaction_id"),
