@@ -1,6 +1,9 @@
-"""Base class of every request, response and content model."""
+"""Base types of every request, response and content model."""
 
-from pydantic import BaseModel, ConfigDict
+import unicodedata
+from typing import Annotated
+
+from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
 from pydantic.alias_generators import to_camel
 
 
@@ -15,3 +18,15 @@ class Schema(BaseModel):
         use_attribute_docstrings=True,
         json_schema_serialization_defaults_required=True,
     )
+
+
+def _compose_characters(text: str) -> str:
+    return unicodedata.normalize("NFC", text)
+
+
+UserText = Annotated[
+    str,
+    # PostgreSQL cannot store NUL.
+    StringConstraints(strip_whitespace=True, pattern=r"^[^\x00]*$"),
+    AfterValidator(_compose_characters),
+]

@@ -24,6 +24,10 @@ class ContentProblem:
         return f"{self.file}: {self.json_path}: {self.cause}"
 
 
+class InvalidContentError(Exception):
+    """The message has one line per problem."""
+
+
 def _format_json_path(location: tuple[int | str, ...]) -> str:
     return "$" + "".join(f"[{part}]" if isinstance(part, int) else f".{part}" for part in location)
 
@@ -56,6 +60,10 @@ class ContentReader:
 
     def add_problem(self, file: Path, json_path: str, cause: str) -> None:
         self.problems.append(ContentProblem(file.relative_to(self.directory), json_path, cause))
+
+    def raise_for_problems(self) -> None:
+        if self.problems:
+            raise InvalidContentError("\n".join(map(str, self.problems)))
 
     def check_unique(self, scope: Hashable, value: str, file: Path, json_path: str) -> None:
         """Record a problem when `value` already occurred within `scope`."""

@@ -1,0 +1,27 @@
+"""Production entry point: `uvicorn --factory myna.main:create_production_app`."""
+
+from fastapi import FastAPI
+from google.auth.transport.requests import Request
+
+from myna.adapters import Adapters
+from myna.application import create_app
+from myna.auth.code_generator import CodeGenerator
+from myna.auth.google import GoogleCertificateVerifier
+from myna.auth.mailer import SmtpMailer, SmtpSettings
+from myna.billing.verifier import NoStoreVerifier
+from myna.request_logging import RequestLoggingMiddleware, configure_logging
+from myna.settings import Settings
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    settings = Settings()
+    adapters = Adapters(
+        code_generator=CodeGenerator(),
+        mailer=SmtpMailer(SmtpSettings()),
+        google_verifier=GoogleCertificateVerifier(settings.google_client_ids, Request()),
+        purchase_verifier=NoStoreVerifier(),
+    )
+    app = create_app(settings, adapters)
+    app.add_middleware(RequestLoggingMiddleware)
+    return app

@@ -1,0 +1,42 @@
+"""Connections that an API process, a worker or a command opens once."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+from arq import ArqRedis
+
+from myna.database import Database
+from myna.media.storage import MediaStorage
+from myna.rate_limits import RateLimiter
+from myna.settings import Settings
+from myna.tokens import TokenSigner
+
+
+@dataclass(frozen=True)
+class Resources:
+    settings: Settings
+    database: Database
+    redis: ArqRedis
+    rate_limiter: RateLimiter
+    token_signer: TokenSigner
+    media_storage: MediaStorage
+
+
+@asynccontextmanager
+async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
+    token_signer = TokenSigner(settings.secret_key)
+    redis = ArqRedis.from_url(settings.redis_url)
+    resources = Resources(
+        settings=settings,
+        database=Database(settings.database_url),
+        redis=redis,
+        rate_limiter=RateLimiter(redis),
+        token_signer=token_signer,
+        media_storage=MediaStorage(settings.media_location, token_signer),
+    )
+    try:
+        yield resources
+    finally:
+        await resources.redis.aclose()
+        await resources.database.close()

@@ -1,0 +1,47 @@
+"""The arq worker. Jobs are idempotent, and cron jobs enqueue again whatever Redis lost."""
+
+import asyncio
+from contextlib import suppress
+from typing import Any
+
+from arq import Worker, cron
+
+from myna.auth.codes import delete_expired_codes
+from myna.media.jobs import delete_old_recordings
+from myna.resources import Resources, open_resources
+from myna.settings import Settings
+from myna.users.deletion import enqueue_pending_purges, purge_account
+
+JOB_FUNCTIONS: list[Any] = [
+    purge_account,
+]
+CRON_JOBS = [
+    cron(enqueue_pending_purges, run_at_startup=True),
+    cron(delete_expired_codes, minute=0),
+    cron(delete_old_recordings, hour=3, minute=0),
+]
+
+
+def create_worker(resources: Resources, *, burst: bool = False) -> Worker:
+    """A `burst` worker runs the queued jobs, without cron jobs, and then returns."""
+    return Worker(
+        functions=JOB_FUNCTIONS,
+        cron_jobs=[] if burst else CRON_JOBS,
+        redis_pool=resources.redis,
+        ctx={"resources": resources},
+        burst=burst,
+        handle_signals=not burst,
+        poll_delay=0.05 if burst else 0.25,
+        # A kept result would block another job with the same ID.
+        keep_result=0,
+    )
+
+
+def run_worker(settings: Settings) -> None:
+    async def process_jobs() -> None:
+        async with open_resources(settings) as resources:
+            await create_worker(resources).async_run()
+
+    # arq cancels its main task on SIGINT and SIGTERM.
+    with suppress(asyncio.CancelledError):
+        asyncio.run(process_jobs())

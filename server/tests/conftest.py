@@ -1,0 +1,151 @@
+"""Fixtures for a real API on loopback, with migrated PostgreSQL and Redis behind it."""
+
+import asyncio
+import dataclasses
+import socket
+from contextlib import AsyncExitStack
+from datetime import timedelta
+from uuid import uuid4
+
+import httpx2
+import pytest
+import uvicorn
+from aiosmtpd.controller import Controller
+from sqlmodel import delete
+
+from dev.isolation import open_isolated_settings
+from dev.ports import find_free_port
+from dev.stand_ins import create_dev_adapters
+from myna.application import create_app
+from myna.auth.models import SignInCode
+from myna.auth.sessions import create_session
+from myna.billing.service import grant_premium
+from myna.clock import get_current_time
+from myna.dependencies import get_adapters
+from myna.enrollments.service import enroll_user
+from myna.languages import Goal, Level, TargetLanguage
+from myna.users.models import User
+from myna.users.service import get_or_create_user
+from myna.worker import create_worker
+from tests.learner import Learner
+from tests.mailbox import Mailbox
+
+
+@pytest.fixture(scope="session")
+def settings():
+    with open_isolated_settings() as settings:
+        yield settings
+
+
+@pytest.fixture(scope="session")
+async def app(settings):
+    app = create_app(settings, create_dev_adapters(settings))
+    async with app.router.lifespan_context(app):
+        yield app
+
+
+@pytest.fixture(scope="session")
+async def server_url(app):
+    """The URL of `app`, served in this event loop so that tests can also open WebSockets."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_level="warning"))
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        task = asyncio.create_task(server.serve([listener]))
+        yield f"http://127.0.0.1:{listener.getsockname()[1]}"
+        server.should_exit = server.force_exit = True
+        await task
+
+
+@pytest.fixture
+async def resources(app):
+    """The API's own resources. Requests really commit, so user data is deleted after each test."""
+    resources = app.state.resources
+    yield resources
+    async with resources.database.open_transaction() as session:
+        await session.exec(delete(User))
+        await session.exec(delete(SignInCode))
+    await resources.redis.flushdb()
+
+
+@pytest.fixture
+async def create_client(server_url, resources):
+    async with AsyncExitStack() as stack:
+
+        async def create_client(token=None):
+            headers = {"Authorization": f"Bearer {token}"} if token else {}
+            # verify=False skips loading the CA bundle, which plain HTTP does not use.
+            client = httpx2.AsyncClient(
+                base_url=server_url, headers=headers, timeout=60, trust_env=False, verify=False
+            )
+            return await stack.enter_async_context(client)
+
+        yield create_client
+
+
+@pytest.fixture
+async def anonymous_client(create_client):
+    return await create_client()
+
+
+@pytest.fixture
+def create_learner(create_client, resources):
+    async def create_learner(
+        target_lang=TargetLanguage.ES, level=Level.A1, is_premium=False, **user_fields
+    ):
+        async with resources.database.open_transaction() as session:
+            new_user = User(**{"email": f"{uuid4().hex}@example.com", **user_fields})
+            user = await get_or_create_user(session, new_user)
+            enrollment = await enroll_user(session, user, TargetLanguage(target_lang), Goal.TRAVEL)
+            enrollment.level = Level(level)
+            if is_premium:
+                await grant_premium(session, user, get_current_time() + timedelta(days=365))
+        token = create_session(resources, user).token
+        return Learner(user, enrollment, token, await create_client(token))
+
+    return create_learner
+
+
+@pytest.fixture
+async def learner(create_learner):
+    """A free learner of Spanish at A1."""
+    return await create_learner()
+
+
+@pytest.fixture
+def override_adapters(app, monkeypatch):
+    def override_adapters(**replacements):
+        adapters = dataclasses.replace(app.state.adapters, **replacements)
+        monkeypatch.setitem(app.dependency_overrides, get_adapters, lambda: adapters)
+
+    return override_adapters
+
+
+@pytest.fixture
+def run_jobs(resources):
+    async def run_jobs():
+        await create_worker(resources, burst=True).run_check()
+
+    return run_jobs
+
+
+@pytest.fixture
+def job_context(resources):
+    return create_worker(resources, burst=True).ctx
+
+
+@pytest.fixture
+def smtp_server():
+    controller = Controller(
+        Mailbox(), hostname="127.0.0.1", port=find_free_port(), server_hostname="localhost"
+    )
+    controller.start()
+    yield controller
+    controller.stop()
+
+
+@pytest.fixture
+def production_environment(monkeypatch, settings):
+    """Points the production entry point and the command line at this test run's data."""
+    monkeypatch.setenv("DATABASE_URL", settings.database_url)
+    monkeypatch.setenv("REDIS_URL", settings.redis_url)
+    monkeypatch.setenv("MEDIA_LOCATION", settings.media_location)
