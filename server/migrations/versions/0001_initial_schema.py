@@ -3,6 +3,7 @@
 import sqlalchemy as sa
 import sqlmodel
 from alembic import op
+from sqlalchemy.dialects import postgresql
 
 revision = "0001"
 down_revision = None
@@ -134,9 +135,45 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("transaction_id"),
     )
     op.create_index(op.f("ix_purchases_user_id"), "purchases", ["user_id"], unique=False)
+    op.create_table(
+        "speech_attempts",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("transcript", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.Column("word_scores", postgresql.JSONB(), nullable=False),
+        sa.Column("audio_path", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_speech_attempts_recent",
+        "speech_attempts",
+        ["user_id", "target_lang", "created_at"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_index("ix_speech_attempts_recent", table_name="speech_attempts")
+    op.drop_table("speech_attempts")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_table("entitlements")
