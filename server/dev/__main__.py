@@ -13,13 +13,14 @@ from dev.infrastructure import InfrastructureError, check_redis, create_database
 from dev.isolation import open_isolated_settings
 from dev.logins import TEST_LOGIN_CODE, TEST_LOGINS, create_missing_logins
 from dev.settings import load_dev_settings
+from dev.speech.selection import prepare_speech_models
 from dev.stand_ins import create_dev_adapters
+from dev.worker import run_dev_worker
 from myna.application import create_app
 from myna.content.reader import InvalidContentError
 from myna.migrations import migrate_database
 from myna.resources import open_resources
 from myna.settings import Settings
-from myna.worker import run_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -42,6 +43,7 @@ def prepare_environment() -> None:
     check_redis(settings.redis_url)
     migrate_database(settings.database_url)
     asyncio.run(_load_data(settings))
+    prepare_speech_models(settings)
     emails = " and ".join(login.email for login in TEST_LOGINS)
     typer.echo(f"Test logins: {emails}, code {TEST_LOGIN_CODE}")
 
@@ -55,7 +57,7 @@ def start_api(host: str = "0.0.0.0", port: int = 8000) -> None:
 @cli.command("worker")
 def start_worker() -> None:
     """Run background and scheduled jobs."""
-    run_worker(load_dev_settings())
+    run_dev_worker(load_dev_settings())
 
 
 @cli.command("isolated")
@@ -65,7 +67,8 @@ def start_isolated_server(port: int) -> None:
     signal.signal(signal.SIGTERM, signal.default_int_handler)
     with suppress(KeyboardInterrupt), open_isolated_settings() as settings:
         asyncio.run(_load_data(settings))
-        worker = multiprocessing.get_context("spawn").Process(target=run_worker, args=[settings])
+        context = multiprocessing.get_context("spawn")
+        worker = context.Process(target=run_dev_worker, args=[settings])
         worker.start()
         try:
             _run_api(settings, "127.0.0.1", port)

@@ -6,6 +6,7 @@ from google.auth.transport.requests import Request
 from pydantic import AwareDatetime, Field, ValidationError
 
 from dev.logins import TEST_LOGIN_CODE, TEST_LOGINS
+from dev.speech.selection import select_recognizer
 from myna.adapters import Adapters
 from myna.auth.code_generator import CodeGenerator
 from myna.auth.google import GoogleCertificateVerifier, GoogleIdentity, InvalidGoogleTokenError
@@ -71,4 +72,5 @@ def create_dev_adapters(settings: Settings) -> Adapters:
             else FakeGoogleVerifier()
         ),
         purchase_verifier=FakePurchaseVerifier(),
+        recognizer=select_recognizer(settings.speech_model_directory),
     )

@@ -6,6 +6,7 @@ from myna.auth.code_generator import CodeGenerator
 from myna.auth.google import GoogleVerifier
 from myna.auth.mailer import Mailer
 from myna.billing.verifier import PurchaseVerifier
+from myna.speech.recognition.recognizer import Recognizer
 
 
 @dataclass(frozen=True)
@@ -14,3 +15,4 @@ class Adapters:
     mailer: Mailer
     google_verifier: GoogleVerifier
     purchase_verifier: PurchaseVerifier
+    recognizer: Recognizer

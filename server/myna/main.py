@@ -11,17 +11,21 @@ from myna.auth.mailer import SmtpMailer, SmtpSettings
 from myna.billing.verifier import NoStoreVerifier
 from myna.request_logging import RequestLoggingMiddleware, configure_logging
 from myna.settings import Settings
+from myna.speech.recognition.vosk_recognizer import VoskRecognizer
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
+    recognizer = VoskRecognizer(settings.speech_model_directory)
     adapters = Adapters(
         code_generator=CodeGenerator(),
         mailer=SmtpMailer(SmtpSettings()),
         google_verifier=GoogleCertificateVerifier(settings.google_client_ids, Request()),
         purchase_verifier=NoStoreVerifier(),
+        recognizer=recognizer,
     )
+    recognizer.preload_models()
     app = create_app(settings, adapters)
     app.add_middleware(RequestLoggingMiddleware)
     return app

@@ -10,6 +10,7 @@ from myna.database import Database
 from myna.media.storage import MediaStorage
 from myna.rate_limits import RateLimiter
 from myna.settings import Settings
+from myna.speech.pool import SpeechPool
 from myna.tokens import TokenSigner
 
 
@@ -21,6 +22,7 @@ class Resources:
     rate_limiter: RateLimiter
     token_signer: TokenSigner
     media_storage: MediaStorage
+    speech_pool: SpeechPool
 
 
 @asynccontextmanager
@@ -34,9 +36,11 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         rate_limiter=RateLimiter(redis),
         token_signer=token_signer,
         media_storage=MediaStorage(settings.media_location, token_signer),
+        speech_pool=SpeechPool(settings.speech_thread_count),
     )
     try:
         yield resources
     finally:
+        resources.speech_pool.close()
         await resources.redis.aclose()
         await resources.database.close()

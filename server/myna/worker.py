@@ -10,6 +10,7 @@ from myna.auth.codes import delete_expired_codes
 from myna.media.jobs import delete_old_recordings
 from myna.resources import Resources, open_resources
 from myna.settings import Settings
+from myna.speech.recognition.recognizer import Recognizer
 from myna.users.deletion import enqueue_pending_purges, purge_account
 
 JOB_FUNCTIONS: list[Any] = [
@@ -22,13 +23,13 @@ CRON_JOBS = [
 ]
 
 
-def create_worker(resources: Resources, *, burst: bool = False) -> Worker:
+def create_worker(resources: Resources, recognizer: Recognizer, *, burst: bool = False) -> Worker:
     """A `burst` worker runs the queued jobs, without cron jobs, and then returns."""
     return Worker(
         functions=JOB_FUNCTIONS,
         cron_jobs=[] if burst else CRON_JOBS,
         redis_pool=resources.redis,
-        ctx={"resources": resources},
+        ctx={"resources": resources, "recognizer": recognizer},
         burst=burst,
         handle_signals=not burst,
         poll_delay=0.05 if burst else 0.25,
@@ -37,10 +38,10 @@ def create_worker(resources: Resources, *, burst: bool = False) -> Worker:
     )
 
 
-def run_worker(settings: Settings) -> None:
+def run_worker(settings: Settings, recognizer: Recognizer) -> None:
     async def process_jobs() -> None:
         async with open_resources(settings) as resources:
-            await create_worker(resources).async_run()
+            await create_worker(resources, recognizer).async_run()
 
     # arq cancels its main task on SIGINT and SIGTERM.
     with suppress(asyncio.CancelledError):

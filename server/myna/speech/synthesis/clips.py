@@ -1,0 +1,81 @@
+"""Synthesized MP3 clips, cached in media storage under a hash of their content."""
+
+import hashlib
+import json
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+
+from pydantic import BaseModel
+
+from myna.content.fields import Voice
+from myna.languages import TargetLanguage
+from myna.resources import Resources
+from myna.speech.audio.codecs import MP3_BIT_RATE, encode_mp3
+from myna.speech.audio.levels import compute_waveform_levels
+from myna.speech.audio.pcm import create_silence, get_duration_seconds, join_samples
+from myna.speech.synthesis.voices import Speed, select_engine, synthesize_speech
+
+CLIPS_PREFIX = "clips"
+CLIP_URL_LIFETIME = timedelta(days=7)
+LINE_PAUSE_SECONDS = 0.4
+
+
+@dataclass(frozen=True)
+class SpokenLine:
+    text: str
+    voice: Voice = Voice.FEMALE
+
+
+class Clip(BaseModel):
+    path: str
+    """The MP3 file in media storage."""
+    duration_seconds: float
+    levels: list[float]
+
+
+def _render_clip(
+    path: str, lines: Sequence[SpokenLine], language: TargetLanguage, speed: Speed
+) -> tuple[Clip, bytes]:
+    chunks = []
+    for line in lines:
+        chunks.append(synthesize_speech(line.text, language, line.voice, speed))
+        chunks.append(create_silence(LINE_PAUSE_SECONDS))
+    samples = join_samples(chunks[:-1])
+    clip = Clip(
+        path=path,
+        duration_seconds=round(get_duration_seconds(samples), 2),
+        levels=compute_waveform_levels(samples),
+    )
+    return clip, encode_mp3(samples)
+
+
+def _hash_content(lines: Sequence[SpokenLine], language: TargetLanguage, speed: Speed) -> str:
+    parameters = [language, speed, select_engine(language), MP3_BIT_RATE]
+    content = json.dumps([parameters, [(line.text, line.voice) for line in lines]])
+    return hashlib.sha256(content.encode()).hexdigest()
+
+
+async def get_or_create_clip(
+    resources: Resources,
+    lines: Sequence[SpokenLine],
+    language: TargetLanguage,
+    speed: Speed = Speed.NORMAL,
+    prefix: str = CLIPS_PREFIX,
+) -> Clip:
+    """Return one clip of all `lines`.
+
+    For text that is private to a user, pass `get_recording_prefix(user.id)` as `prefix`, so that
+    the clip is deleted with the user's recordings.
+    """
+    storage = resources.media_storage
+    stem = f"{prefix}/{_hash_content(lines, language, speed)}"
+    if metadata := await storage.read_file(f"{stem}.json"):
+        return Clip.model_validate_json(metadata)
+    clip, mp3 = await resources.speech_pool.run_task(
+        _render_clip, f"{stem}.mp3", lines, language, speed
+    )
+    # The metadata is written last, because its presence marks the clip as complete.
+    await storage.write_file(clip.path, mp3)
+    await storage.write_file(f"{stem}.json", clip.model_dump_json().encode())
+    return clip
