@@ -3,8 +3,6 @@
 import re
 from threading import Lock
 
-import wordfreq
-
 from myna.content.corrections import ACCENT_REASON_ID, SPELLING_REASON_ID, CorrectionContent
 from myna.corrections.edits import (
     CorrectionResult,
@@ -14,6 +12,7 @@ from myna.corrections.edits import (
     apply_edits,
     format_reason,
 )
+from myna.corrections.frequencies import WordFrequencies
 from myna.corrections.grammar import GrammarChecker
 from myna.corrections.lexicon import Lexicon
 from myna.corrections.spelling import SpellChecker, strip_accents
@@ -59,8 +58,7 @@ class _SentenceCorrector:
     def __init__(self, content: CorrectionContent, language: TargetLanguage) -> None:
         language_content = content.languages[language]
         settings = language_content.spelling
-        # The small list has the words above Zipf 3 and takes a tenth of the large list's memory.
-        frequencies = wordfreq.get_frequency_dict(language.value, wordlist="small")
+        frequencies = WordFrequencies(language.value)
         lexicon = Lexicon(language_content, frequencies)
         self._reasons = content.reasons
         self._tokenizer = Tokenizer(lexicon, capitalizes_nouns=settings.capitalizes_nouns)

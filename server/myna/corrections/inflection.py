@@ -22,6 +22,7 @@ def inflect_word(
     None when the controllers contradict each other or the paradigm lacks the form.
     """
     requirements = _combine_requirements(tags, controllers)
+    readings = [reading for reading in readings if _can_inflect(reading, tags)]
     for reading in readings:
         if _satisfies_any(reading.form, requirements) and reading.form in reading.paradigm:
             return reading.form.text
@@ -35,10 +36,23 @@ def inflect_word(
     return min(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
 
 
+def _can_inflect(reading: Reading, tags: Tags) -> bool:
+    """Rules out homographs, such as the noun "work" when `tags` asks for a participle."""
+    has_tags = all(any(tag in form.tags for form in reading.paradigm) for tag in tags)
+    return has_tags and bool(reading.lemma_keys)
+
+
+def _list_feature_values(readings: list[Reading]) -> list[Tags]:
+    """Skips readings without features, which would agree with everything."""
+    unrestricted = get_feature_values(frozenset())
+    values = dict.fromkeys(get_feature_values(reading.form.tags) for reading in readings)
+    return [item for item in values if item != unrestricted] or [unrestricted]
+
+
 def _combine_requirements(tags: Tags, controllers: list[list[Reading]]) -> list[Tags]:
     """Return the feature values allowed by each consistent choice of controller readings."""
     choices = [
-        [override_feature_values(get_feature_values(item.form.tags), tags) for item in readings]
+        [override_feature_values(values, tags) for values in _list_feature_values(readings)]
         for readings in controllers
     ]
     combined = (get_feature_values(tags).intersection(*choice) for choice in product(*choices))

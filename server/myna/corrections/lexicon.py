@@ -3,10 +3,11 @@
 import fnmatch
 import re
 from collections import defaultdict
-from collections.abc import Container, Iterator
+from collections.abc import Iterator
 from typing import NamedTuple
 
 from myna.content.corrections import LanguageCorrections, split_words
+from myna.corrections.frequencies import WordFrequencies
 from myna.corrections.paradigms import Form, generate_forms, parse_tags
 from myna.corrections.tags import ELIDED, GUESSED, REGULARIZED, Tags
 
@@ -23,8 +24,8 @@ class Reading(NamedTuple):
 
 
 class Lexicon:
-    def __init__(self, content: LanguageCorrections, common_words: Container[str]) -> None:
-        self._common_words = common_words
+    def __init__(self, content: LanguageCorrections, frequencies: WordFrequencies) -> None:
+        self._frequencies = frequencies
         self._readings: dict[str, list[Reading]] = {}
         self._lemma_readings: dict[str, Reading] = {}
         self._shapes = {
@@ -74,13 +75,15 @@ class Lexicon:
             # A regularized form can be another, correct word: "seed" is not a past tense of "see".
             if REGULARIZED not in form.tags:
                 readings = [other for other in readings if REGULARIZED not in other.form.tags]
-            elif readings or word in self._common_words:
+            elif readings or self._frequencies.is_common(word):
                 continue
             self._readings[word] = [*readings, Reading(form, lemma_keys, paradigm)]
         return Reading(paradigm[0], lemma_keys, paradigm)
 
     def _guess_readings(self, word: str) -> list[Reading]:
         """Return the readings of the longest `*ending` entry that `word` ends with."""
+        if not word.isalpha():
+            return []
         for index in range(MIN_GUESSED_STEM_LENGTH, len(word)):
             if readings := self._readings.get(STEM_WILDCARD + word[index:]):
                 return [_insert_stem(reading, word[:index]) for reading in readings]

@@ -10,12 +10,17 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 from simplemma.strategies.dictionaries import LOW_MEMORY_DICTIONARY_FACTORY
 
-from myna.content.corrections import SpellingFile, split_words
+from myna.content.corrections import LanguageCorrections, Rule, split_words
+from myna.corrections.frequencies import WordFrequencies
 from myna.corrections.lexicon import Lexicon
+from myna.corrections.patterns import parse_rewrite
 from myna.corrections.tokens import Token, copy_capitalization, is_capitalized
 from myna.languages import TargetLanguage
 
 MIN_ZIPF_LEAD = 0.7
+# A misspelling is far rarer than its correction, unlike a rare word beside a similar common one.
+MIN_HOMOPHONE_ZIPF_LEAD = 1.3
+MIN_TYPO_ZIPF_LEAD = 2.2
 MIN_WORD_LENGTH = 3
 MIN_TYPO_WORD_LENGTH = 5
 MIN_CAPITALIZED_TYPO_WORD_LENGTH = 7
@@ -31,25 +36,39 @@ def strip_accents(word: str) -> str:
     return _COMBINING_MARK.sub("", unicodedata.normalize("NFD", word))
 
 
+def _list_rule_targets(rules: list[Rule]) -> list[str]:
+    """Return the words that rules replace, which get a more precise fix and reason there."""
+    rewrites = [parse_rewrite(source) for rule in rules for source in rule.patterns]
+    return [
+        key
+        for rewrite in rewrites
+        for element in rewrite.pattern[rewrite.target_start : rewrite.target_end]
+        for key in element.index_keys
+    ]
+
+
 class SpellChecker:
     def __init__(
         self,
         language: TargetLanguage,
-        settings: SpellingFile,
+        content: LanguageCorrections,
         lexicon: Lexicon,
-        frequencies: dict[str, float],
+        frequencies: WordFrequencies,
     ) -> None:
         self._dictionary = LOW_MEMORY_DICTIONARY_FACTORY.get_dictionary(language.value)
-        self._settings = settings
+        self._settings = settings = content.spelling
         self._lexicon = lexicon
         self._frequencies = frequencies
-        self._accepted_words = frozenset(split_words(settings.accepted_words))
+        self._accepted_words = {
+            *split_words(settings.accepted_words),
+            *_list_rule_targets(content.rules),
+        }
         self._attached_suffixes = split_words(settings.attached_suffixes)
         self._words_by_sound: defaultdict[str, list[str]] = defaultdict(list)
         self._words_by_initial: defaultdict[str, list[str]] = defaultdict(list)
         # wordfreq folds "ß" to "ss", so the lexicon's spelling of a word takes precedence.
         spellings = {word.casefold(): word for word in lexicon}
-        for folded_word in filter(str.isalpha, frequencies):
+        for folded_word in frequencies.common_words:
             word = spellings.get(folded_word, folded_word)
             self._words_by_sound[self._get_sound_key(word)].append(word)
             self._words_by_initial[word[0]].append(word)
@@ -72,34 +91,30 @@ class SpellChecker:
     def _find_suggestion(self, word: str, may_be_name: bool) -> str | None:
         if self._is_known(word):
             return None
+        zipf = self._frequencies.get_zipf(word)
         homophones = self._words_by_sound.get(self._get_sound_key(word), [])
         accented = [other for other in homophones if strip_accents(other) == strip_accents(word)]
-        if suggestion := self._select_leader(word, accented):
+        if suggestion := self._select_leader(accented, zipf + MIN_ZIPF_LEAD):
             return suggestion
         # A frequent word that the dictionary lacks is a name, a loanword or slang.
-        if word.casefold() in self._frequencies:
+        if self._frequencies.is_common(word):
             return None
-        if suggestion := self._select_leader(word, homophones):
+        if suggestion := self._select_leader(homophones, zipf + MIN_HOMOPHONE_ZIPF_LEAD):
             return suggestion
         min_length = MIN_CAPITALIZED_TYPO_WORD_LENGTH if may_be_name else MIN_TYPO_WORD_LENGTH
         if len(word) < min_length or self._has_attached_suffix(word) or self._is_compound(word):
             return None
         choices = self._words_by_initial.get(word[0], [])
         neighbors = process.extract(word, choices, scorer=OSA.distance, score_cutoff=1, limit=None)
-        return self._select_leader(word, (neighbor for neighbor, _, _ in neighbors))
+        return self._select_leader((item[0] for item in neighbors), zipf + MIN_TYPO_ZIPF_LEAD)
 
-    def _select_leader(self, word: str, candidates: Iterable[str]) -> str | None:
-        """Return the known candidate that leads the others and `word` by MIN_ZIPF_LEAD."""
-        known = sorted(filter(self._is_known, candidates), key=self._get_frequency, reverse=True)
-        if not known:
-            return None
-        leader, *others = known
-        rival_frequency = max(map(self._get_frequency, [word, *others]))
-        has_lead = self._get_frequency(leader) >= rival_frequency * 10**MIN_ZIPF_LEAD
-        return leader if has_lead else None
-
-    def _get_frequency(self, word: str) -> float:
-        return self._frequencies.get(word.casefold(), 0)
+    def _select_leader(self, candidates: Iterable[str], min_zipf: float) -> str | None:
+        """Return the known candidate that reaches `min_zipf` and clearly leads the others."""
+        get_zipf = self._frequencies.get_zipf
+        ranked = sorted(filter(self._is_known, candidates), key=get_zipf, reverse=True)
+        if len(ranked) > 1:
+            min_zipf = max(min_zipf, get_zipf(ranked[1]) + MIN_ZIPF_LEAD)
+        return ranked[0] if ranked and get_zipf(ranked[0]) >= min_zipf else None
 
     def _get_sound_key(self, word: str) -> str:
         key = strip_accents(word)
@@ -129,7 +144,7 @@ class SpellChecker:
     def _is_compound(self, word: str) -> bool:
         split_indexes = range(MIN_COMPOUND_PART_LENGTH, len(word) - MIN_COMPOUND_PART_LENGTH)
         return self._settings.joins_compounds and any(
-            self._get_frequency(word[index:])
+            self._frequencies.is_common(word[index:])
             and self._is_known(word[index:])
             and (self._is_known(word[:index]) or self._has_attached_suffix(word[:index]))
             for index in split_indexes

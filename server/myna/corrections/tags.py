@@ -16,11 +16,14 @@ _VALUES_BY_FEATURE = {
     "verb_form": "INFINITIVE GERUND PARTICIPLE PRESENT PAST IMPERFECT FUTURE CONDITIONAL "
     "SUBJUNCTIVE PAST_SUBJUNCTIVE FUTURE_SUBJUNCTIVE IMPERATIVE",
     "degree": "POSITIVE COMPARATIVE SUPERLATIVE",
+    "ending": "DECLINED UNDECLINED",
+    "prefix": "JOINED SPLIT",
     "number": "SG PL",
     "person": "1ST 2ND 3RD",
     "case": "NOM ACC DAT GEN",
     "gender": "MASC FEM NEUT",
     "declension": "STRONG WEAK MIXED",
+    "next_sound": "BEFORE_CONSONANT BEFORE_CLUSTER BEFORE_VOWEL",
 }
 FEATURES = [frozenset(values.split()) for values in _VALUES_BY_FEATURE.values()]
 """In descending order of how important it is to keep a feature when a word is inflected."""
@@ -32,6 +35,7 @@ def get_feature_values(tags: Tags) -> Tags:
     return frozenset().union(*(feature & tags or feature for feature in FEATURES))
 
 
+@cache
 def override_feature_values(values: Tags, tags: Tags) -> Tags:
     return frozenset().union(*(feature & tags or feature & values for feature in FEATURES))
 
