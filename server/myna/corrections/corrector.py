@@ -62,7 +62,7 @@ class _SentenceCorrector:
         lexicon = Lexicon(language_content, frequencies)
         self._reasons = content.reasons
         self._tokenizer = Tokenizer(lexicon, capitalizes_nouns=settings.capitalizes_nouns)
-        self._spell_checker = SpellChecker(language, settings, lexicon, frequencies)
+        self._spell_checker = SpellChecker(language, language_content, lexicon, frequencies)
         self._grammar_checker = GrammarChecker(
             language_content.rules, content.reasons, lexicon, self._tokenizer
         )
