@@ -11,6 +11,63 @@ down_revision = None
 
 def upgrade() -> None:
     op.create_table(
+        "modules",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("A1", "A2", "B1", "B2", "C1", "C2", name="level", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column("picture", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("content_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("pack_version", sa.Integer(), nullable=False),
+        sa.Column("size_bytes", sa.Integer(), nullable=False),
+        sa.Column("is_pack_rendered", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_table(
+        "placement_item_sets",
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "level",
+            sa.Enum("A1", "A2", "B1", "B2", "C1", "C2", name="level", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("content", postgresql.JSONB(), nullable=False),
+        sa.PrimaryKeyConstraint("target_lang", "level"),
+    )
+    op.create_table(
         "sign_in_codes",
         sa.Column("email", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("code_hash", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -57,6 +114,91 @@ def upgrade() -> None:
         unique=True,
         postgresql_where=sa.text("deleted_at IS NULL"),
     )
+    op.create_table(
+        "activities",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "lesson",
+                "repeatedLesson",
+                "cardReview",
+                "reviewSession",
+                "drillPhrase",
+                "tutorExchange",
+                "quiz",
+                "scenario",
+                "gameLevel",
+                "mockSection",
+                "levelCompletion",
+                name="activitytype",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("subject_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("xp", sa.Integer(), nullable=False),
+        sa.Column("local_date", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_activities_version", "activities", ["user_id", "version"], unique=False)
+    op.create_table(
+        "cards",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("word", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("translation", postgresql.JSONB(), nullable=False),
+        sa.Column("example", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("example_translation", postgresql.JSONB(), nullable=False),
+        sa.Column("part_of_speech", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("gender", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("picture", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("ease", sa.Float(), nullable=False),
+        sa.Column("interval_days", sa.Integer(), nullable=False),
+        sa.Column("reps", sa.Integer(), nullable=False),
+        sa.Column("lapses", sa.Integer(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index("ix_cards_version", "cards", ["user_id", "version"], unique=False)
     op.create_table(
         "enrollments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -128,6 +270,72 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "lesson_progress",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "notStarted",
+                "inProgress",
+                "done",
+                name="lessonstatus",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("step_index", sa.Integer(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_lesson_progress_version", "lesson_progress", ["user_id", "version"], unique=False
+    )
+    op.create_table(
+        "lessons",
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("module_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column("content", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(["module_id"], ["modules.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_lessons_module_id"), "lessons", ["module_id"], unique=False)
+    op.create_table(
+        "practiced_words",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("updated_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("word", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("score", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_practiced_words_version", "practiced_words", ["user_id", "version"], unique=False
+    )
+    op.create_table(
         "purchases",
         sa.Column("transaction_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -169,20 +377,40 @@ def upgrade() -> None:
         ["user_id", "target_lang", "created_at"],
         unique=False,
     )
+    op.create_table(
+        "sync_counters",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("sync_counters")
     op.drop_index("ix_speech_attempts_recent", table_name="speech_attempts")
     op.drop_table("speech_attempts")
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
+    op.drop_index("ix_practiced_words_version", table_name="practiced_words")
+    op.drop_table("practiced_words")
+    op.drop_index(op.f("ix_lessons_module_id"), table_name="lessons")
+    op.drop_table("lessons")
+    op.drop_index("ix_lesson_progress_version", table_name="lesson_progress")
+    op.drop_table("lesson_progress")
     op.drop_table("entitlements")
     op.drop_index(
         "ix_enrollments_active", table_name="enrollments", postgresql_where=sa.text("active")
     )
     op.drop_table("enrollments")
+    op.drop_index("ix_cards_version", table_name="cards")
+    op.drop_table("cards")
+    op.drop_index("ix_activities_version", table_name="activities")
+    op.drop_table("activities")
     op.drop_index(
         "ix_users_email", table_name="users", postgresql_where=sa.text("deleted_at IS NULL")
     )
     op.drop_table("users")
     op.drop_table("sign_in_codes")
+    op.drop_table("placement_item_sets")
+    op.drop_table("modules")
