@@ -8,7 +8,9 @@ from contextlib import suppress
 
 import typer
 import uvicorn
+from fastapi import APIRouter
 
+from dev.fixture_routes import router as fixture_router
 from dev.infrastructure import InfrastructureError, check_redis, create_database_if_missing
 from dev.isolation import open_isolated_settings
 from dev.logins import TEST_LOGIN_CODE, TEST_LOGINS, create_missing_logins
@@ -18,6 +20,7 @@ from dev.stand_ins import create_dev_adapters
 from dev.worker import run_dev_worker
 from myna.application import create_app
 from myna.content.reader import InvalidContentError
+from myna.courses.publishing import publish_courses
 from myna.migrations import migrate_database
 from myna.resources import open_resources
 from myna.settings import Settings
@@ -27,11 +30,14 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 
 async def _load_data(settings: Settings) -> None:
     async with open_resources(settings) as resources:
+        await publish_courses(resources.database, settings.content_directory)
         await create_missing_logins(resources)
 
 
-def _run_api(settings: Settings, host: str, port: int) -> None:
+def _run_api(settings: Settings, host: str, port: int, *extra_routers: APIRouter) -> None:
     app = create_app(settings, create_dev_adapters(settings))
+    for router in extra_routers:
+        app.include_router(router)
     uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
 
 
@@ -71,7 +77,7 @@ def start_isolated_server(port: int) -> None:
         worker = context.Process(target=run_dev_worker, args=[settings])
         worker.start()
         try:
-            _run_api(settings, "127.0.0.1", port)
+            _run_api(settings, "127.0.0.1", port, fixture_router)
         finally:
             worker.kill()
 

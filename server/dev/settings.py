@@ -20,4 +20,5 @@ def load_dev_settings() -> Settings:
     os.environ.setdefault("SECRET_KEY", _load_secret_key())
     # The browser preview is served from another port than the API.
     os.environ.setdefault("CORS_ORIGINS", '["*"]')
+    os.environ.setdefault("PRERENDERED_PACKS_PER_MINUTE", "0")
     return Settings()

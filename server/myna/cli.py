@@ -3,6 +3,7 @@
 import typer
 
 from myna.billing.commands import commands as billing_commands
+from myna.content.commands import commands as content_commands
 from myna.languages import TargetLanguage
 from myna.migrations import migrate_database
 from myna.openapi import OPENAPI_FILE, serialize_openapi_document
@@ -14,6 +15,7 @@ from myna.worker import run_worker
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.add_typer(billing_commands)
+cli.add_typer(content_commands)
 cli.add_typer(speech_commands)
 
 

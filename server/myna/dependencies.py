@@ -3,12 +3,15 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import Depends, Query
 from fastapi.requests import HTTPConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.adapters import Adapters
+from myna.languages import TargetLanguage
 from myna.resources import Resources
+
+TargetLanguageQuery = Annotated[TargetLanguage, Query(alias="targetLang")]
 
 
 async def get_resources(connection: HTTPConnection) -> Resources:

@@ -7,6 +7,7 @@ from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
+DEFAULT_CONTENT_DIRECTORY = SERVER_DIRECTORY.parent / "content"
 
 
 class SpeechModelSettings(BaseSettings):
@@ -24,7 +25,8 @@ class Settings(SpeechModelSettings):
     secret_key: SecretStr = Field(min_length=32)
     media_location: str = str(SERVER_DIRECTORY / "var" / "media")
     """A directory, or an object store URL such as s3://bucket/prefix."""
-    content_directory: Path = SERVER_DIRECTORY.parent / "content"
+    content_directory: Path = DEFAULT_CONTENT_DIRECTORY
+    prerendered_packs_per_minute: int = Field(default=4, ge=0)
     speech_thread_count: int = Field(default=os.cpu_count() or 1, ge=1)
     cors_origins: list[str] = []
     google_client_ids: list[str] = []

@@ -1,6 +1,7 @@
 """Typed JSON messages over a WebSocket. Raising an ApiError closes the socket."""
 
 import asyncio
+from collections.abc import Coroutine
 from typing import Literal, TypeVar
 
 from fastapi import WebSocket, WebSocketDisconnect
@@ -53,3 +54,15 @@ async def accept_user(websocket: WebSocket, resources: Resources) -> User:
             f"no token within timeout_seconds={AUTHENTICATION_TIMEOUT_SECONDS}"
         ) from error
     return await authenticate_user(resources, parse_message(frame, AuthenticateMessage).token)
+
+
+async def run_until_first_ends(*coroutines: Coroutine[None, None, None]) -> None:
+    """Run a socket's sending and receiving loops. When one returns or raises, cancel the rest."""
+    tasks = [asyncio.create_task(coroutine) for coroutine in coroutines]
+    try:
+        finished_tasks, _ = await asyncio.wait(tasks, return_when=asyncio.FIRST_COMPLETED)
+        finished_tasks.pop().result()
+    finally:
+        for task in tasks:
+            task.cancel()
+        await asyncio.gather(*tasks, return_exceptions=True)

@@ -7,6 +7,7 @@ from typing import Any
 from arq import Worker, cron
 
 from myna.auth.codes import delete_expired_codes
+from myna.courses.packs import enqueue_pending_packs, prerender_pack
 from myna.media.jobs import delete_old_recordings
 from myna.resources import Resources, open_resources
 from myna.settings import Settings
@@ -14,10 +15,12 @@ from myna.speech.recognition.recognizer import Recognizer
 from myna.users.deletion import enqueue_pending_purges, purge_account
 
 JOB_FUNCTIONS: list[Any] = [
+    prerender_pack,
     purge_account,
 ]
 CRON_JOBS = [
     cron(enqueue_pending_purges, run_at_startup=True),
+    cron(enqueue_pending_packs, run_at_startup=True),
     cron(delete_expired_codes, minute=0),
     cron(delete_old_recordings, hour=3, minute=0),
 ]

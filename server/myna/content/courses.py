@@ -27,6 +27,10 @@ class LevelContent:
     placement: PlacementFile | None
 
 
+def load_courses(reader: ContentReader) -> list[LevelContent]:
+    return [level for language in TargetLanguage for level in load_course(reader, language)]
+
+
 def load_course(reader: ContentReader, target_language: TargetLanguage) -> list[LevelContent]:
     """Return the valid content of each level. Problems accumulate in `reader.problems`."""
     return [_LevelLoader(reader, target_language, level).load_level() for level in Level]

@@ -21,6 +21,19 @@ from myna.languages import LocalizedText
 MAX_EXPLANATION_WORD_COUNT = 60
 MIN_QUIZ_TYPE_COUNT = 3
 
+PartOfSpeech = Literal[
+    "noun",
+    "verb",
+    "adjective",
+    "adverb",
+    "pronoun",
+    "preposition",
+    "conjunction",
+    "number",
+    "phrase",
+]
+Gender = Literal["masculine", "feminine", "neuter"]
+
 
 class ExampleSentence(ContentModel):
     text: Text
@@ -61,18 +74,8 @@ class GrammarNote(ContentModel):
 class VocabularyEntry(ContentModel):
     word: Text
     """The dictionary form. A noun has its definite article in a language with genders."""
-    part_of_speech: Literal[
-        "noun",
-        "verb",
-        "adjective",
-        "adverb",
-        "pronoun",
-        "preposition",
-        "conjunction",
-        "number",
-        "phrase",
-    ]
-    gender: Literal["masculine", "feminine", "neuter"] | None = None
+    part_of_speech: PartOfSpeech
+    gender: Gender | None = None
     forms: list[Text] = []
     """Other forms of the word in this lesson's texts, where a tap shows its meaning."""
     translation: MultilingualText

@@ -1,7 +1,7 @@
 """Reads content files and collects every validation problem."""
 
 import json
-from collections.abc import Hashable
+from collections.abc import Callable, Hashable
 from dataclasses import dataclass
 from pathlib import Path
 from typing import TypeVar
@@ -11,6 +11,7 @@ from pydantic import BaseModel, ValidationError
 from myna.content.fields import ContentContext
 from myna.languages import Level, TargetLanguage
 
+ContentT = TypeVar("ContentT")
 ModelT = TypeVar("ModelT", bound=BaseModel)
 
 
@@ -71,3 +72,11 @@ class ContentReader:
         first_location = self._first_locations.setdefault((scope, value), location)
         if first_location != location:
             self.add_problem(file, json_path, f"{value!r} already occurs in {first_location}")
+
+
+def load_valid_content(directory: Path, load: Callable[[ContentReader], ContentT]) -> ContentT:
+    """Return what `load` reads from `directory`, or raise InvalidContentError."""
+    reader = ContentReader(directory)
+    content = load(reader)
+    reader.raise_for_problems()
+    return content

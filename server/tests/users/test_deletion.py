@@ -7,6 +7,9 @@ from myna.users.models import User
 
 # Published content, and sign-in codes, which belong to no account and expire.
 TABLES_WITHOUT_USER_DATA = {
+    "lessons",
+    "modules",
+    "placement_item_sets",
     "sign_in_codes",
 }
 

@@ -1,0 +1,19 @@
+"""Validation of the whole content directory."""
+
+from pathlib import Path
+
+from myna.content.corrections import load_corrections
+from myna.content.courses import load_courses
+from myna.content.pronunciation import PronunciationFile, get_pronunciation_file
+from myna.content.reader import ContentReader
+from myna.languages import TargetLanguage
+
+
+def validate_content(directory: Path) -> None:
+    """Raise InvalidContentError with the problems of every file."""
+    reader = ContentReader(directory)
+    load_courses(reader)
+    load_corrections(reader)
+    for language in TargetLanguage:
+        reader.read_file(get_pronunciation_file(directory, language), PronunciationFile)
+    reader.raise_for_problems()

@@ -1,0 +1,40 @@
+from uuid import uuid4
+
+
+def build_card(**overrides):
+    return {
+        "kind": "card",
+        "id": "es:la fresa",
+        "updatedAt": "1970-01-01T00:00:00Z",
+        "targetLang": "es",
+        "word": "la fresa",
+        "translation": {"en": "strawberry"},
+        "example": "Quiero una **fresa**.",
+        "exampleTranslation": {},
+        "partOfSpeech": "noun",
+        "gender": "feminine",
+        "picture": None,
+        "ease": 2.5,
+        "intervalDays": 0,
+        "reps": 0,
+        "lapses": 0,
+        "dueAt": "2026-05-12T10:00:00Z",
+    } | overrides
+
+
+def build_activity(**overrides):
+    return {
+        "kind": "activity",
+        "id": str(uuid4()),
+        "updatedAt": "2026-05-12T10:00:00Z",
+        "type": "quiz",
+        "targetLang": "es",
+        "subjectId": None,
+        "xp": 10,
+        "localDate": "2026-05-12",
+    } | overrides
+
+
+async def post_sync(learner, *records, cursor=0):
+    response = await learner.client.post("/sync", json={"cursor": cursor, "records": records})
+    return response.json()
