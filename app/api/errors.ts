@@ -1,0 +1,21 @@
+import { AxiosError, isAxiosError } from 'axios';
+
+import type { ErrorResponse } from './generated';
+
+export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unknown';
+
+/** A failure that did not come through axios, such as a closed socket or a failed download. */
+export class ApiError extends Error {
+  constructor(readonly code: ErrorCode) {
+    super(`request failed with code=${code}`);
+  }
+}
+
+export function getErrorCode(error: unknown): ErrorCode {
+  if (error instanceof ApiError) return error.code;
+  if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return 'unknown';
+  if (error.response) return error.response.data?.code ?? 'service_unavailable';
+  return error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT
+    ? 'timeout'
+    : 'offline';
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Halo, Row, spacing } from '@/design-system';
+
+import { Mascot, type MascotPose } from './Mascot';
+
+// The share of the mascot's height that the panel of a HeroPage covers.
+const COVERED_FRACTION = 0.22;
+
+interface MascotHeroProps {
+  pose: MascotPose;
+  /** Text beside the mascot. Without it, the mascot is centered. */
+  children?: ReactNode;
+}
+
+/** The `hero` of a HeroPage: the mascot, half behind the panel. */
+export function MascotHero({ pose, children }: MascotHeroProps): ReactNode {
+  const { width, height } = useWindowDimensions();
+  const size = Math.min(children ? width * 0.44 : 220, height * 0.23);
+  return (
+    <Row align="flex-end" justify="center">
+      {children && (
+        <Column flex={1} gap="xxs" style={styles.text}>
+          {children}
+        </Column>
+      )}
+      <Halo
+        diameter={size * 1.4}
+        style={{ marginBottom: -size * COVERED_FRACTION, marginTop: -spacing.xxl }}
+      >
+        <Mascot pose={pose} size={size} />
+      </Halo>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { zIndex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.xl },
+});

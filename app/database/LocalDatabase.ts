@@ -1,0 +1,83 @@
+import { Mutex } from 'es-toolkit';
+
+import type { SqlConnection, Sqlite } from '@/services/sqlite';
+
+import { migrateDatabase } from './migrations';
+
+type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
+
+/**
+ * One account's database file, opened on first use. Operations run one at a time, because
+ * expo-sqlite lets unrelated statements join an open transaction. They must not be nested.
+ */
+export class LocalDatabase {
+  private readonly mutex = new Mutex();
+  private readonly changeListeners = new Set<() => void>();
+  private readonly fileName: string;
+  private connection: SqlConnection | null = null;
+  private isDeleted = false;
+
+  constructor(
+    private readonly sqlite: Sqlite,
+    readonly userId: string,
+  ) {
+    this.fileName = `${userId}.db`;
+  }
+
+  async read<Result>(operation: Operation<Result>): Promise<Result> {
+    await this.mutex.acquire();
+    try {
+      return await operation(await this.getConnection());
+    } finally {
+      this.mutex.release();
+    }
+  }
+
+  /** Runs `operation` in a transaction and then notifies the change listeners. */
+  async write<Result>(operation: Operation<Result>): Promise<Result> {
+    const result = await this.read((connection) => runTransaction(connection, operation));
+    for (const listener of this.changeListeners) listener();
+    return result;
+  }
+
+  /** Returns the function that removes `listener`. */
+  addChangeListener(listener: () => void): () => void {
+    this.changeListeners.add(listener);
+    return () => this.changeListeners.delete(listener);
+  }
+
+  /** Deletes the file. Later operations fail instead of creating it again. */
+  async delete(): Promise<void> {
+    await this.read(async (connection) => {
+      this.isDeleted = true;
+      await connection.closeAsync();
+      await this.sqlite.deleteDatabase(this.fileName);
+    });
+  }
+
+  private async getConnection(): Promise<SqlConnection> {
+    if (this.isDeleted) throw new Error(`database of userId=${this.userId} is deleted`);
+    if (!this.connection) {
+      const connection = await this.sqlite.openDatabase(this.fileName);
+      await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+      await runTransaction(connection, migrateDatabase);
+      this.connection = connection;
+    }
+    return this.connection;
+  }
+}
+
+async function runTransaction<Result>(
+  connection: SqlConnection,
+  operation: Operation<Result>,
+): Promise<Result> {
+  await connection.execAsync('BEGIN');
+  try {
+    const result = await operation(connection);
+    await connection.execAsync('COMMIT');
+    return result;
+  } catch (error) {
+    await connection.execAsync('ROLLBACK');
+    throw error;
+  }
+}

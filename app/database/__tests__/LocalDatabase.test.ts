@@ -1,0 +1,50 @@
+import { createInMemorySqlite } from '@testing/sqlite';
+
+import { getDocument, saveDocument } from '../documents';
+import { LocalDatabase } from '../LocalDatabase';
+
+function readCounter(database: LocalDatabase) {
+  return database.read((connection) => getDocument<number>(connection, 'counter'));
+}
+
+it('keeps its data when it is opened and migrated again', async () => {
+  const sqlite = createInMemorySqlite();
+  await new LocalDatabase(sqlite, 'user').write((connection) =>
+    saveDocument(connection, 'counter', 1),
+  );
+
+  expect(await readCounter(new LocalDatabase(sqlite, 'user'))).toBe(1);
+});
+
+it('rolls back a failed write', async () => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+
+  const write = database.write(async (connection) => {
+    await saveDocument(connection, 'counter', 1);
+    throw new Error('write failed');
+  });
+
+  await expect(write).rejects.toThrow('write failed');
+  expect(await readCounter(database)).toBeNull();
+});
+
+it('serializes concurrent writes', async () => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+  const incrementCounter = () =>
+    database.write(async (connection) => {
+      const count = (await getDocument<number>(connection, 'counter')) ?? 0;
+      await saveDocument(connection, 'counter', count + 1);
+    });
+
+  await Promise.all([incrementCounter(), incrementCounter(), incrementCounter()]);
+
+  expect(await readCounter(database)).toBe(3);
+});
+
+it('does not create a deleted file again', async () => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+
+  await database.delete();
+
+  await expect(readCounter(database)).rejects.toThrow('is deleted');
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+
+import { fontFamilies, typography } from '../primitives/typography';
+import type { TextColor } from '../semantic/colors';
+import { useTheme } from '../semantic/theme';
+
+export const MAX_FONT_SCALE = 1.5;
+
+interface SpanProps extends NativeTextProps {
+  color?: TextColor;
+  weight?: keyof typeof fontFamilies;
+}
+
+/** A part of a `Text`. It inherits whatever it does not set. */
+export function Span({ color, weight, style, ...props }: SpanProps): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        color && { color: colors[color] },
+        style,
+        weight && { fontFamily: fontFamilies[weight] },
+      ]}
+      {...props}
+    />
+  );
+}
+
+export interface TextProps extends SpanProps {
+  variant?: keyof typeof typography;
+  align?: TextStyle['textAlign'];
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  return (
+    <Span
+      color={color}
+      style={[typography[variant], { textAlign: align, flexShrink: 1 }, style]}
+      {...props}
+    />
+  );
+}

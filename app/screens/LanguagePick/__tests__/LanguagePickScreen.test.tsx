@@ -1,0 +1,45 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+
+import { apiMock } from '@testing/apiMock';
+import { buildEnrollment } from '@testing/builders';
+import { renderScreen } from '@testing/renderScreen';
+
+import { LanguagePickScreen } from '../LanguagePickScreen';
+
+async function pressLabels(...labels: string[]) {
+  for (const label of labels) await userEvent.press(screen.getByText(label));
+}
+
+it('requires a goal', async () => {
+  await renderScreen(LanguagePickScreen);
+
+  await pressLabels('German');
+
+  expect(screen.getByRole('button', { name: 'Find my level' })).toBeDisabled();
+});
+
+it('opens placement after creating the enrollment', async () => {
+  const course = { targetLang: 'de', goal: 'work' } as const;
+  apiMock
+    .onPost('/enrollments', course)
+    .reply(200, buildEnrollment({ ...course, placementDone: false }));
+  const { navigationActions } = await renderScreen(LanguagePickScreen);
+
+  await pressLabels('German', 'Work', 'Find my level');
+
+  await waitFor(() =>
+    expect(navigationActions).toMatchObject([
+      { payload: { routes: [{ name: 'Tabs' }, { name: 'Placement' }] } },
+    ]),
+  );
+});
+
+it('keeps the selection when the API is unreachable', async () => {
+  apiMock.onPost('/enrollments').networkError();
+  await renderScreen(LanguagePickScreen);
+
+  await pressLabels('German', 'Work', 'Find my level');
+  await screen.findByText(/Needs internet/);
+
+  expect(screen.getByRole('radio', { name: 'German' })).toBeChecked();
+});

@@ -1,0 +1,7 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+export interface Browser {
+  openUrl(url: string): Promise<unknown>;
+}
+
+export const nativeBrowser: Browser = { openUrl: openBrowserAsync };

@@ -1,0 +1,28 @@
+import type { Appearance } from './appearance';
+import type { Billing } from './billing';
+import type { Browser } from './browser';
+import type { Files } from './files';
+import type { GoogleSignIn } from './googleSignIn';
+import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Network } from './network';
+import type { Sqlite } from './sqlite';
+
+/** The device capabilities that an entry point hands to the app. */
+export interface Services {
+  apiUrl: string;
+  appearance: Appearance;
+  billing: Billing;
+  browser: Browser;
+  /** An account's files lie in the directory named after its user ID. */
+  files: Files;
+  /** Null when the build has no Google client ID. */
+  googleSignIn: GoogleSignIn | null;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  keychain: KeyValueStorage;
+  keyValueStorage: KeyValueStorage;
+  network: Network;
+  sqlite: Sqlite;
+}

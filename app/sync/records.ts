@@ -1,0 +1,35 @@
+import type { SyncPage, SyncRequest } from '@/api/generated';
+import { getDocument, saveDocument } from '@/database/documents';
+import type { LocalDatabase } from '@/database/LocalDatabase';
+import { listPendingRecords, markRecordsUploaded, storeServerRecords } from '@/database/records';
+
+const PAGE_SIZE = 500;
+const CURSOR_KEY = 'syncCursor';
+
+/** Exchanges pages until neither side has a change left. Calls must not overlap. */
+export async function syncRecords(
+  database: LocalDatabase,
+  sendRequest: (request: SyncRequest) => Promise<SyncPage>,
+): Promise<void> {
+  let hasMore = true;
+  while (hasMore) {
+    const request = await database.read(async (connection) => ({
+      cursor: (await getDocument<number>(connection, CURSOR_KEY)) ?? 0,
+      records: await listPendingRecords(connection, PAGE_SIZE),
+    }));
+    const page = await sendRequest(request);
+    if (page.cursor === request.cursor && request.records.length === 0) return;
+
+    await database.write(async (connection) => {
+      await markRecordsUploaded(connection, request.records);
+      await storeServerRecords(connection, page.records);
+      await saveDocument(connection, CURSOR_KEY, page.cursor);
+    });
+    hasMore = page.hasMore || request.records.length === PAGE_SIZE;
+  }
+}
+
+export async function hasPendingRecords(database: LocalDatabase): Promise<boolean> {
+  const records = await database.read((connection) => listPendingRecords(connection, 1));
+  return records.length > 0;
+}

@@ -1,0 +1,86 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { debounce } from 'es-toolkit';
+
+import { getErrorCode } from '@/api/errors';
+import { exchangeRecords } from '@/api/generated';
+import type { LocalDatabase } from '@/database/LocalDatabase';
+import type { Services } from '@/services/types';
+import { useAccountStore } from '@/stores/account';
+import { requestSync, useSyncStore } from '@/stores/sync';
+
+import { syncAccount } from './account';
+import { subscribeToNotices } from './notices';
+import { hasPendingRecords, syncRecords } from './records';
+import { endSession, eraseAccount, renewTokenIfDue } from './session';
+
+const CHANGE_DELAY_MS = 500;
+const RETRY_DELAY_MS = 15_000;
+
+/** Requests a sync on reconnect, on foreground, after a local change and on a server notice. */
+function subscribeToTriggers(database: LocalDatabase, signal: AbortSignal): (() => void)[] {
+  async function requestSyncIfPending(): Promise<void> {
+    const { pendingUserUpdate, pendingCourseSwitch } = useAccountStore.getState();
+    if (pendingUserUpdate || pendingCourseSwitch || (await hasPendingRecords(database)))
+      requestSync();
+  }
+  const handleChange = debounce(requestSyncIfPending, CHANGE_DELAY_MS, { signal });
+
+  return [
+    onlineManager.subscribe((isOnline) => isOnline && requestSync()),
+    focusManager.subscribe((isFocused) => isFocused && requestSync()),
+    database.addChangeListener(handleChange),
+    useAccountStore.subscribe(handleChange),
+    subscribeToNotices(requestSync),
+  ];
+}
+
+/** Keeps the signed-in account in sync, one sync at a time. Returns the function that stops. */
+export function startSyncScheduler(services: Services, database: LocalDatabase): () => void {
+  const controller = new AbortController();
+  const { signal } = controller;
+  const scheduleRetry = debounce(requestSync, RETRY_DELAY_MS, { signal });
+  let handledRequestCount = useSyncStore.getState().requestCount;
+  let isSyncing = false;
+
+  async function syncOnce(): Promise<void> {
+    scheduleRetry.cancel();
+    await renewTokenIfDue(signal);
+    // After sign-in, the app opens as soon as the account is loaded, however many records follow.
+    if (!useAccountStore.getState().entitlement) await syncAccount(signal);
+    await syncRecords(database, async (body) => (await exchangeRecords({ body, signal })).data);
+    // The account follows the records, because a finished lesson can raise the enrollment's level.
+    await syncAccount(signal);
+  }
+
+  async function handleFailure(error: Error): Promise<void> {
+    if (signal.aborted) return;
+    const code = getErrorCode(error);
+    if (code === 'account_deleted') return eraseAccount(services, database);
+    if (code === 'unauthorized') return endSession();
+    useSyncStore.setState({ error });
+    scheduleRetry();
+  }
+
+  async function handleRequests(): Promise<void> {
+    while (
+      !isSyncing &&
+      !signal.aborted &&
+      handledRequestCount < useSyncStore.getState().requestCount
+    ) {
+      handledRequestCount = useSyncStore.getState().requestCount;
+      isSyncing = true;
+      await syncOnce().catch(handleFailure);
+      isSyncing = false;
+    }
+  }
+
+  const subscriptions = [
+    useSyncStore.subscribe(handleRequests),
+    ...subscribeToTriggers(database, signal),
+  ];
+  requestSync();
+  return () => {
+    controller.abort();
+    for (const unsubscribe of subscriptions) unsubscribe();
+  };
+}

@@ -1,0 +1,1 @@
+export { noStoreBilling as fakeBilling } from '@/services/billing';

@@ -1,0 +1,69 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+/** Directories of app/. A layer may import only from itself and the layers after it. */
+const LAYERS = [
+  ['screens'],
+  ['components', 'hooks'],
+  ['sync'],
+  ['api', 'database', 'i18n', 'services', 'stores'],
+  ['domain'],
+];
+
+const layerZones = LAYERS.flatMap((directories, layerIndex) =>
+  LAYERS.slice(0, layerIndex)
+    .flat()
+    .map((upperDirectory) => ({
+      target: directories.map((directory) => `./app/${directory}`),
+      from: `./app/${upperDirectory}`,
+      except: ['./generated'],
+    })),
+);
+
+module.exports = defineConfig([
+  globalIgnores(['**/generated', '**/dist', '**/.expo', 'server', 'test-results']),
+  expoConfig,
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          'newlines-between': 'always',
+        },
+      ],
+      'no-nested-ternary': 'error',
+      // TypeScript checks the same without parsing every imported package again.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+    settings: { 'import/internal-regex': '^@(testing)?/' },
+  },
+  {
+    files: ['index.tsx', 'app/**/*.{ts,tsx}'],
+    ignores: ['**/__tests__/**'],
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: ['./app', './index.tsx'], from: ['./dev', './e2e', './testing'] },
+            { target: './app/design-system', from: './app', except: ['./design-system'] },
+            ...layerZones,
+          ],
+        },
+      ],
+    },
+  },
+]);
