@@ -7,12 +7,12 @@ import socket
 from contextlib import AsyncExitStack
 from uuid import uuid4
 
-import httpx2
 import pytest
 import uvicorn
 from aiosmtpd.controller import Controller
 from sqlmodel import delete
 
+from dev import clients
 from dev.accounts import Course, create_account
 from dev.isolation import open_isolated_settings
 from dev.ports import find_free_port
@@ -72,12 +72,7 @@ async def create_client(server_url, resources):
     async with AsyncExitStack() as stack:
 
         async def create_client(token=None):
-            headers = {"Authorization": f"Bearer {token}"} if token else {}
-            # verify=False skips loading the CA bundle, which plain HTTP does not use.
-            client = httpx2.AsyncClient(
-                base_url=server_url, headers=headers, timeout=60, trust_env=False, verify=False
-            )
-            return await stack.enter_async_context(client)
+            return await stack.enter_async_context(clients.create_client(server_url, token))
 
         yield create_client
 

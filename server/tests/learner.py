@@ -1,10 +1,8 @@
-import json
-from contextlib import asynccontextmanager
 from dataclasses import dataclass
 
 import httpx2
-from websockets.asyncio.client import connect
 
+from dev.clients import open_socket
 from myna.enrollments.models import Enrollment
 from myna.users.models import User
 
@@ -18,9 +16,5 @@ class Learner:
     token: str
     client: httpx2.AsyncClient
 
-    @asynccontextmanager
-    async def open_socket(self, path):
-        url = self.client.base_url.copy_with(scheme="ws", path=path)
-        async with connect(str(url), proxy=None) as socket:
-            await socket.send(json.dumps({"type": "authenticate", "token": self.token}))
-            yield socket
+    def open_socket(self, path):
+        return open_socket(self.client, path)
