@@ -1,6 +1,9 @@
 import { format } from 'date-fns';
+import { sumBy } from 'es-toolkit';
 
 import type { ActivityType } from '@/api/generated';
+
+import { computeStreak, type Streak } from './streak';
 
 export const DAILY_GOAL_XP = 50;
 
@@ -21,4 +24,36 @@ export const BASE_XP: Record<ActivityType, number> = {
 /** Returns the YYYY-MM-DD date of `time` in the device's time zone. */
 export function getLocalDate(time: Date): string {
   return format(time, 'yyyy-MM-dd');
+}
+
+export interface ActivityDay {
+  date: string;
+  xp: number;
+  /** The number of activities that count for the streak. */
+  streakActivityCount: number;
+}
+
+export interface ActivityTotals {
+  /** In ascending order. A date without activities is absent. */
+  days: ActivityDay[];
+  countsByType: Partial<Record<ActivityType, number>>;
+}
+
+export interface ActivitySummary extends ActivityTotals {
+  today: string;
+  streak: Streak;
+  todayXp: number;
+  totalXp: number;
+}
+
+export function summarizeActivities(totals: ActivityTotals, today: string): ActivitySummary {
+  const { days } = totals;
+  const activeDates = days.filter((day) => day.streakActivityCount > 0).map((day) => day.date);
+  return {
+    ...totals,
+    today,
+    streak: computeStreak(activeDates, today),
+    todayXp: days.find((day) => day.date === today)?.xp ?? 0,
+    totalXp: sumBy(days, (day) => day.xp),
+  };
 }

@@ -1,0 +1,69 @@
+import { maxBy } from 'es-toolkit';
+
+import type { LessonProgressRecord, LessonSummary, Level, ModuleRead } from '@/api/generated';
+
+export interface NextLesson {
+  module: ModuleRead;
+  lesson: LessonSummary;
+  /** The step at which the lesson resumes. */
+  stepIndex: number;
+}
+
+export interface CourseProgress {
+  modules: ModuleRead[];
+  finishedLessonIds: Set<string>;
+  /** Null when every lesson from the enrollment's level up is finished. */
+  nextLesson: NextLesson | null;
+}
+
+interface Completion {
+  finishedCount: number;
+  lessonCount: number;
+  fraction: number;
+}
+
+function getCompletion(modules: ModuleRead[], finishedLessonIds: Set<string>): Completion {
+  const lessons = modules.flatMap((module) => module.lessons);
+  const finishedCount = lessons.filter((lesson) => finishedLessonIds.has(lesson.id)).length;
+  const lessonCount = lessons.length;
+  return {
+    finishedCount,
+    lessonCount,
+    fraction: lessonCount > 0 ? finishedCount / lessonCount : 0,
+  };
+}
+
+export function getModuleCompletion(progress: CourseProgress, module: ModuleRead): Completion {
+  return getCompletion([module], progress.finishedLessonIds);
+}
+
+export function getLevelCompletion(
+  { modules, finishedLessonIds }: Omit<CourseProgress, 'nextLesson'>,
+  level: Level,
+): Completion {
+  return getCompletion(
+    modules.filter((module) => module.level === level),
+    finishedLessonIds,
+  );
+}
+
+/** Returns the last opened lesson if it is unfinished, or else the first unfinished from `level` up. */
+export function findNextLesson(
+  { modules, finishedLessonIds }: Omit<CourseProgress, 'nextLesson'>,
+  progressRecords: LessonProgressRecord[],
+  level: Level,
+): NextLesson | null {
+  const entries = modules.flatMap((module) => module.lessons.map((lesson) => ({ module, lesson })));
+  const courseLessonIds = new Set(entries.map(({ lesson }) => lesson.id));
+  const latestRecord = maxBy(
+    progressRecords.filter((record) => courseLessonIds.has(record.id)),
+    (record) => Date.parse(record.updatedAt),
+  );
+  const unfinishedEntries = entries.filter(({ lesson }) => !finishedLessonIds.has(lesson.id));
+
+  const startedEntry = unfinishedEntries.find(({ lesson }) => lesson.id === latestRecord?.id);
+  const entry = startedEntry ?? unfinishedEntries.find(({ module }) => module.level >= level);
+  if (!entry) return null;
+  const record = progressRecords.find(({ id }) => id === entry.lesson.id);
+  return { ...entry, stepIndex: record?.stepIndex ?? 0 };
+}

@@ -1,0 +1,14 @@
+import { getActivityTotals } from '@/database/activities';
+import { type ActivitySummary, getLocalDate, summarizeActivities } from '@/domain/activities';
+
+import type { QueryState } from './useCachedQuery';
+import { useCurrentTime } from './useCurrentTime';
+import { useLocalQuery } from './useDatabase';
+
+/** Returns the streak and XP of the whole account, across its courses. */
+export function useActivitySummary(): QueryState<ActivitySummary> {
+  const today = getLocalDate(useCurrentTime());
+  return useLocalQuery(['activitySummary', today], async (connection) =>
+    summarizeActivities(await getActivityTotals(connection), today),
+  );
+}
