@@ -384,9 +384,37 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id"),
     )
+    op.create_table(
+        "placement_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("enrollment_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "target_lang",
+            sa.Enum(
+                "en",
+                "de",
+                "es",
+                "fr",
+                "it",
+                "pt",
+                name="targetlanguage",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("responses", postgresql.JSONB(), nullable=False),
+        sa.Column("current_item", postgresql.JSONB(), nullable=True),
+        sa.Column("pronunciation_score", sa.Integer(), nullable=True),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["enrollment_id"], ["enrollments.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+        sa.UniqueConstraint("enrollment_id"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("placement_attempts")
     op.drop_table("sync_counters")
     op.drop_index("ix_speech_attempts_recent", table_name="speech_attempts")
     op.drop_table("speech_attempts")
