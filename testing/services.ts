@@ -4,6 +4,7 @@ import type { Services } from '@/services/types';
 
 import { API_URL } from './apiMock';
 import { createInMemoryFiles } from './files';
+import { createFakeMicrophone } from './speech';
 import { createInMemorySqlite } from './sqlite';
 
 export function createInMemoryStorage(): KeyValueStorage {
@@ -19,6 +20,7 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
   return {
     apiUrl: API_URL,
     appearance: { applyTheme: jest.fn() },
+    audioPlayer: { playSound: jest.fn(async () => {}) },
     billing: noStoreBilling,
     browser: { openUrl: jest.fn(async () => {}) },
     files: createInMemoryFiles(),
@@ -27,8 +29,11 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     keepAwake: { acquireLock: jest.fn(() => jest.fn()) },
     keychain: createInMemoryStorage(),
     keyValueStorage: createInMemoryStorage(),
+    microphone: createFakeMicrophone(),
     network: { addListener: () => jest.fn() },
+    recordings: { uploadAsWav: jest.fn((_, sendRequest) => sendRequest(new Blob())) },
     sqlite: createInMemorySqlite(),
+    systemSettings: { openAppSettings: jest.fn(async () => {}) },
     ...overrides,
   };
 }

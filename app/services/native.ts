@@ -1,4 +1,5 @@
 import { nativeAppearance } from './appearance';
+import { nativeAudioPlayer } from './audioPlayer';
 import { noStoreBilling } from './billing';
 import { nativeBrowser } from './browser';
 import { nativeFiles } from './files';
@@ -6,12 +7,16 @@ import { nativeGoogleSignIn } from './googleSignIn';
 import { nativeHaptics } from './haptics';
 import { nativeKeepAwake } from './keepAwake';
 import { nativeKeychain, nativeKeyValueStorage } from './keyValueStorage';
+import { createNativeMicrophone } from './microphone';
 import { nativeNetwork } from './network';
+import { nativeRecordings } from './recordings';
 import { nativeSqlite } from './sqlite';
+import { nativeSystemSettings } from './systemSettings';
 import type { Services } from './types';
 
 export const nativeServices: Omit<Services, 'apiUrl'> = {
   appearance: nativeAppearance,
+  audioPlayer: nativeAudioPlayer,
   billing: noStoreBilling,
   browser: nativeBrowser,
   files: nativeFiles,
@@ -20,6 +25,9 @@ export const nativeServices: Omit<Services, 'apiUrl'> = {
   keepAwake: nativeKeepAwake,
   keychain: nativeKeychain,
   keyValueStorage: nativeKeyValueStorage,
+  microphone: createNativeMicrophone(),
   network: nativeNetwork,
+  recordings: nativeRecordings,
   sqlite: nativeSqlite,
+  systemSettings: nativeSystemSettings,
 };

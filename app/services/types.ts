@@ -1,4 +1,5 @@
 import type { Appearance } from './appearance';
+import type { AudioPlayer } from './audioPlayer';
 import type { Billing } from './billing';
 import type { Browser } from './browser';
 import type { Files } from './files';
@@ -6,13 +7,17 @@ import type { GoogleSignIn } from './googleSignIn';
 import type { Haptics } from './haptics';
 import type { KeepAwake } from './keepAwake';
 import type { KeyValueStorage } from './keyValueStorage';
+import type { Microphone } from './microphone';
 import type { Network } from './network';
+import type { Recordings } from './recordings';
 import type { Sqlite } from './sqlite';
+import type { SystemSettings } from './systemSettings';
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
   apiUrl: string;
   appearance: Appearance;
+  audioPlayer: AudioPlayer;
   billing: Billing;
   browser: Browser;
   /** An account's files lie in the directory named after its user ID. */
@@ -23,6 +28,9 @@ export interface Services {
   keepAwake: KeepAwake;
   keychain: KeyValueStorage;
   keyValueStorage: KeyValueStorage;
+  microphone: Microphone;
   network: Network;
+  recordings: Recordings;
   sqlite: Sqlite;
+  systemSettings: SystemSettings;
 }

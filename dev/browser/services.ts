@@ -5,7 +5,10 @@ import { nativeNetwork } from '@/services/network';
 import { nativeSqlite } from '@/services/sqlite';
 import type { Services } from '@/services/types';
 
+import { browserAudioPlayer } from './audioPlayer';
 import { browserFiles } from './files';
+import { browserMicrophone } from './microphone';
+import { browserRecordings } from './recordings';
 import { fakeBilling } from '../fakes/billing';
 import { fakeGoogleSignIn } from '../fakes/googleSignIn';
 import { API_PORT } from '../ports';
@@ -17,6 +20,7 @@ export const browserServices: Services = {
     process.env.EXPO_PUBLIC_API_URL ??
     `http://${location.hostname}:${API_PORT}`,
   appearance: { applyTheme: noop },
+  audioPlayer: browserAudioPlayer,
   billing: fakeBilling,
   browser: nativeBrowser,
   files: browserFiles,
@@ -25,6 +29,11 @@ export const browserServices: Services = {
   keepAwake: { acquireLock: () => noop },
   keychain: localStorage,
   keyValueStorage: localStorage,
+  microphone: browserMicrophone,
   network: nativeNetwork,
+  recordings: browserRecordings,
   sqlite: nativeSqlite,
+  systemSettings: {
+    openAppSettings: async () => alert('Allow the microphone in this browser’s site settings.'),
+  },
 };

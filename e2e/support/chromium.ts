@@ -1,3 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
 import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
@@ -11,7 +16,25 @@ function findChromium(): string {
   return executablePath;
 }
 
-export const launchOptions: LaunchOptions = {
-  executablePath: findChromium(),
-  args: ['--use-fake-device-for-media-stream', '--autoplay-policy=no-user-gesture-required'],
-};
+export function createMicrophoneFilePath(): string {
+  const microphoneFile = path.join(tmpdir(), `myna-microphone-${randomUUID()}.wav`);
+  process.once('exit', () => rmSync(microphoneFile, { force: true }));
+  return microphoneFile;
+}
+
+/** Chromium reads `microphoneFile` again each time a page opens the microphone. */
+export function createLaunchOptions(microphoneFile: string): LaunchOptions {
+  return {
+    executablePath: findChromium(),
+    args: [
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-audio-capture=${microphoneFile}%noloop`,
+      '--autoplay-policy=no-user-gesture-required',
+    ],
+  };
+}
+
+/** Each worker process loads this module, and so gets a file of its own. */
+export const defaultMicrophoneFile = createMicrophoneFilePath();
+
+export const launchOptions = createLaunchOptions(defaultMicrophoneFile);

@@ -1,0 +1,116 @@
+import { noop } from 'es-toolkit';
+
+import { joinSamples, type Samples } from '@/domain/audio';
+
+import { ApiError } from './errors';
+import type {
+  FinalScoreMessage,
+  FinalTranscriptMessage,
+  PartialScoreMessage,
+  PartialTranscriptMessage,
+  SpeechClientMessage,
+  SpeechServerMessage,
+  StartScoringMessage,
+  StartTranscriptionMessage,
+  UtteranceErrorMessage,
+} from './generated';
+import { type ApiSocket, openSocket } from './socket';
+
+export const FINAL_RESULT_TIMEOUT_MS = 5_000;
+const MAX_UNACKNOWLEDGED_FRAME_COUNT = 4;
+
+export type StartMessage = StartScoringMessage | StartTranscriptionMessage;
+export type PartialResult = PartialScoreMessage | PartialTranscriptMessage;
+export type FinalResult = FinalScoreMessage | FinalTranscriptMessage;
+
+type Outcome = FinalResult | UtteranceErrorMessage | null;
+
+interface Utterance {
+  id: string;
+  queuedChunks: Samples[];
+  unacknowledgedFrameCount: number;
+  onPartialResult: (result: PartialResult) => void;
+  onEnd: (outcome: Outcome) => void;
+}
+
+/** Recognizes utterances while they are spoken, one at a time, over one WebSocket. */
+export class SpeechStream {
+  private socket: ApiSocket<SpeechClientMessage> | null = null;
+  private utterance: Utterance | null = null;
+
+  connect(): void {
+    this.socket ??= openSocket<SpeechServerMessage, SpeechClientMessage>('/speech/stream', {
+      onMessage: (message) => this.handleMessage(message),
+      onClose: () => this.disconnect(),
+    });
+  }
+
+  disconnect(): void {
+    this.socket?.close();
+    this.socket = null;
+    this.endUtterance(null);
+  }
+
+  startUtterance(message: StartMessage, onPartialResult: Utterance['onPartialResult']): void {
+    this.connect();
+    this.socket?.send(message);
+    this.utterance = {
+      id: message.utteranceId,
+      queuedChunks: [],
+      unacknowledgedFrameCount: 0,
+      onPartialResult,
+      onEnd: noop,
+    };
+  }
+
+  /** While the server is behind, chunks are queued and later sent as one frame. */
+  sendSamples(samples: Samples): void {
+    if (!this.utterance) return;
+    this.utterance.queuedChunks.push(samples);
+    if (this.utterance.unacknowledgedFrameCount < MAX_UNACKNOWLEDGED_FRAME_COUNT) {
+      this.flushChunks(this.utterance);
+    }
+  }
+
+  /** Resolves to null when the stream failed or stalled, so that the caller uploads the audio. */
+  async finishUtterance(): Promise<FinalResult | null> {
+    const { utterance } = this;
+    if (!utterance) return null;
+    this.flushChunks(utterance);
+    this.socket?.send({ type: 'finish' });
+
+    const timeout = setTimeout(() => this.disconnect(), FINAL_RESULT_TIMEOUT_MS);
+    const outcome = await new Promise<Outcome>((resolve) => (utterance.onEnd = resolve));
+    clearTimeout(timeout);
+    if (outcome?.type === 'error') throw new ApiError(outcome.error.code);
+    return outcome;
+  }
+
+  cancelUtterance(): void {
+    if (this.utterance) this.socket?.send({ type: 'cancel' });
+    this.endUtterance(null);
+  }
+
+  private flushChunks(utterance: Utterance): void {
+    if (utterance.queuedChunks.length === 0) return;
+    this.socket?.send(joinSamples(utterance.queuedChunks.splice(0)).buffer);
+    utterance.unacknowledgedFrameCount += 1;
+  }
+
+  private handleMessage(message: SpeechServerMessage): void {
+    const { utterance } = this;
+    if (message.utteranceId !== utterance?.id) return;
+    if (message.type === 'partialScore' || message.type === 'partialTranscript') {
+      utterance.unacknowledgedFrameCount -= 1;
+      this.flushChunks(utterance);
+      utterance.onPartialResult(message);
+    } else {
+      this.endUtterance(message);
+    }
+  }
+
+  private endUtterance(outcome: Outcome): void {
+    this.utterance?.onEnd(outcome);
+    this.utterance = null;
+  }
+}

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
+
+import { useServices } from '@/services/context';
+
+import { useMicrophonePermission } from './useMicrophonePermission';
+import type { Recorder } from './useRecorder';
+
+interface HoldToRecordOptions {
+  recorder: Recorder;
+  isDisabled: boolean;
+  onPermissionDenied: () => void;
+}
+
+/**
+ * Returns the props of a View that records while it is held. With a screen reader, one tap starts
+ * and the next stops. Pressable does not fit: it ends a press when the finger drifts.
+ */
+export function useHoldToRecord(options: HoldToRecordOptions): ViewProps {
+  const { recorder, isDisabled, onPermissionDenied } = options;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const permission = useMicrophonePermission();
+  const isActive = recorder.status === 'starting' || recorder.status === 'recording';
+  const isEnabled = isActive || (!isDisabled && recorder.status === 'idle');
+
+  function startRecording(): void {
+    if (permission.status === 'denied') return onPermissionDenied();
+    haptics.playPattern('tap');
+    recorder.startRecording();
+  }
+
+  function stopRecording(): void {
+    recorder.stopRecording();
+    if (isActive) haptics.playPattern('tap');
+  }
+
+  function toggleRecording(): void {
+    if (isActive) stopRecording();
+    else if (isEnabled) startRecording();
+  }
+
+  return {
+    accessible: true,
+    role: 'button',
+    'aria-disabled': !isEnabled,
+    'aria-busy': recorder.status === 'processing',
+    accessibilityHint: t('speech.recordHint'),
+    // VoiceOver calls onAccessibilityTap, and TalkBack the action.
+    onAccessibilityTap: toggleRecording,
+    accessibilityActions: [{ name: 'activate' }],
+    onAccessibilityAction: toggleRecording,
+    onStartShouldSetResponder: () => isEnabled,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant() {
+      startRecording();
+      // On Android, true keeps an enclosing scroll view from taking the touch.
+      return true;
+    },
+    onResponderRelease: stopRecording,
+    onResponderTerminate: stopRecording,
+  };
+}

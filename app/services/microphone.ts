@@ -1,0 +1,68 @@
+import { Mutex } from 'es-toolkit';
+import {
+  AudioModule,
+  getRecordingPermissionsAsync,
+  requestRecordingPermissionsAsync,
+} from 'expo-audio';
+
+import { resampleAudio, SAMPLE_RATE, type Samples } from '@/domain/audio';
+
+import { waitForAbort } from './abortSignal';
+import { enablePlaybackMode } from './audioSession';
+
+export type MicrophonePermission = 'granted' | 'denied' | 'undetermined';
+
+export interface Microphone {
+  getPermission(): Promise<MicrophonePermission>;
+  requestPermission(): Promise<MicrophonePermission>;
+  /** Reports chunks of about 100 ms until `signal` aborts. Resolves once the microphone is closed. */
+  captureAudio(onChunk: (samples: Samples) => void, signal: AbortSignal): Promise<void>;
+}
+
+async function streamAudio(
+  onChunk: (samples: Samples) => void,
+  signal: AbortSignal,
+): Promise<void> {
+  const stream = new AudioModule.AudioStream({
+    sampleRate: SAMPLE_RATE,
+    channels: 1,
+    encoding: 'int16',
+  });
+  const subscription = stream.addListener('audioStreamBuffer', ({ data, sampleRate }) => {
+    // Hardware that lacks the requested sample rate delivers another one.
+    if (!signal.aborted) onChunk(resampleAudio(new Int16Array(data), sampleRate));
+  });
+  try {
+    await stream.start();
+    await waitForAbort(signal);
+  } finally {
+    subscription.remove();
+    stream.stop();
+    stream.release();
+    await enablePlaybackMode();
+  }
+}
+
+export function createNativeMicrophone(): Microphone {
+  // Closing a stream deactivates the iOS audio session, so the next stream has to wait for that.
+  const captureMutex = new Mutex();
+  let hasRequestedPermission = false;
+
+  return {
+    async getPermission() {
+      const { granted, canAskAgain } = await getRecordingPermissionsAsync();
+      if (granted) return 'granted';
+      // Android also reports an expired "Only this time" as denied, so each launch may ask once.
+      return canAskAgain && !hasRequestedPermission ? 'undetermined' : 'denied';
+    },
+    async requestPermission() {
+      const { granted } = await requestRecordingPermissionsAsync();
+      hasRequestedPermission = true;
+      return granted ? 'granted' : 'denied';
+    },
+    async captureAudio(onChunk, signal) {
+      await captureMutex.acquire();
+      await streamAudio(onChunk, signal).finally(() => captureMutex.release());
+    },
+  };
+}
