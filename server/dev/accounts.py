@@ -5,6 +5,7 @@ from datetime import timedelta
 
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from dev.history import create_history
 from myna.billing.service import grant_premium
 from myna.clock import get_current_time
 from myna.enrollments.service import enroll_user
@@ -38,4 +39,6 @@ async def create_account(
         enrollment = await enroll_user(session, user, course.target_lang, course.goal)
         enrollment.level = course.level
         enrollment.placement_done = True
+        if has_history:
+            await create_history(session, user, enrollment)
     return user
