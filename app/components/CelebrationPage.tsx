@@ -1,0 +1,56 @@
+import { clamp } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Entrance, Halo, HeroPage, spacing, Text } from '@/design-system';
+
+import { Confetti } from './Confetti';
+import { Mascot } from './Mascot';
+
+/** The usual height of the titles, the panel and the footer. The mascot gets the rest. */
+const CONTENT_HEIGHT = 590;
+
+interface CelebrationPageProps {
+  title: string;
+  subtitle?: string;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The screen at the end of an activity: the mascot in confetti above a panel of results. */
+export function CelebrationPage({
+  title,
+  subtitle,
+  footer,
+  children,
+}: CelebrationPageProps): ReactNode {
+  const mascotSize = clamp(useWindowDimensions().height - CONTENT_HEIGHT, 96, 260);
+  const hero = (
+    <Column align="center" justify="center" gap="xs" style={styles.hero}>
+      <Entrance style={styles.titles}>
+        <Text role="heading" variant="hero" align="center">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text weight="semibold" align="center">
+            {subtitle}
+          </Text>
+        )}
+      </Entrance>
+      <Halo diameter={mascotSize * 1.5}>
+        <Mascot pose="celebrating" size={mascotSize} />
+      </Halo>
+      <Confetti />
+    </Column>
+  );
+  return (
+    <HeroPage hero={hero} growingPart="hero" gap="sm" footer={footer}>
+      {children}
+    </HeroPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, paddingBottom: spacing.xs },
+  titles: { zIndex: 1, gap: spacing.xxs, paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,90 @@
+import lightbulbIcon from '@iconify-icons/fluent/lightbulb-24-filled';
+import type { ReactNode } from 'react';
+
+import type { GapQuestion, TargetLanguage } from '@/api/generated';
+import { Badge, Card, Column, type TextProps } from '@/design-system';
+import type { Answer, Question } from '@/domain/questions';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useLocalization } from '@/hooks/useLocalization';
+
+import { GapSentence } from './GapSentence';
+import { EmphasizedText } from '../EmphasizedText';
+import { ClipPlayer } from '../speech/ClipPlayer';
+
+/** A longer prompt gets smaller type, so that its options stay in view. */
+function getPromptVariant(text: string): TextProps['variant'] {
+  if (text.length <= 40) return 'title';
+  return text.length <= 80 ? 'section' : 'cardTitle';
+}
+
+export function PromptText({ children }: { children: string }): ReactNode {
+  return (
+    <EmphasizedText
+      role="heading"
+      variant={getPromptVariant(children)}
+      emphasis={{ color: 'brand' }}
+    >
+      {children}
+    </EmphasizedText>
+  );
+}
+
+interface PromptProps<QuestionType> {
+  question: QuestionType;
+  targetLang: TargetLanguage;
+  answer: Answer | null;
+  isChecked: boolean;
+}
+
+function getEnteredText(answer: Answer | null): string | null {
+  if (answer?.kind === 'option') return answer.option;
+  return answer?.kind === 'text' ? answer.text.trim() : null;
+}
+
+function GapPrompt({ question, answer, isChecked }: PromptProps<GapQuestion>): ReactNode {
+  const translation = useLocalization().findTranslation(question.translation);
+  return (
+    <Column gap="xs" align="flex-start">
+      <GapSentence
+        text={question.text}
+        variant={getPromptVariant(question.text)}
+        value={isChecked ? question.answer : getEnteredText(answer)}
+        valueColor={isChecked ? 'success' : 'brand'}
+      />
+      {translation !== undefined && (
+        <EmphasizedText color="secondary">{translation}</EmphasizedText>
+      )}
+      {question.hint !== null && <Badge icon={lightbulbIcon} fill="lemon" label={question.hint} />}
+    </Column>
+  );
+}
+
+/** What the learner reads or hears above the input. A `speak` question is its tap alternative. */
+export function QuestionPrompt({ question, ...props }: PromptProps<Question>): ReactNode {
+  const { findTranslation } = useLocalization();
+  const isOnline = useIsOnline();
+
+  switch (question.type) {
+    case 'choice':
+      return <PromptText>{question.prompt}</PromptText>;
+    case 'gap':
+      return <GapPrompt question={question} {...props} />;
+    case 'dictation':
+      return (
+        <Card>
+          <ClipPlayer
+            hasSpeedToggle
+            autoPlay={isOnline}
+            source={{ text: question.answer, targetLang: props.targetLang }}
+          />
+        </Card>
+      );
+    case 'order':
+    case 'speak': {
+      const translation = findTranslation(question.translation);
+      return translation !== undefined && <PromptText>{translation}</PromptText>;
+    }
+    case 'match':
+      return null;
+  }
+}
