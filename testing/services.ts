@@ -1,3 +1,5 @@
+import { createElement } from 'react';
+
 import { noStoreBilling } from '@/services/billing';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import type { Services } from '@/services/types';
@@ -32,8 +34,14 @@ export function createTestServices(overrides: Partial<Services> = {}): Services 
     microphone: createFakeMicrophone(),
     network: { addListener: () => jest.fn() },
     recordings: { uploadAsWav: jest.fn((_, sendRequest) => sendRequest(new Blob())) },
+    reminders: {
+      requestPermission: jest.fn(async () => true),
+      schedule: jest.fn(),
+      cancel: jest.fn(),
+    },
     sqlite: createInMemorySqlite(),
     systemSettings: { openAppSettings: jest.fn(async () => {}) },
+    TimePicker: (props) => createElement('TimePicker', { ...props, testID: 'time-picker' }),
     ...overrides,
   };
 }

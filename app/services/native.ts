@@ -10,8 +10,10 @@ import { nativeKeychain, nativeKeyValueStorage } from './keyValueStorage';
 import { createNativeMicrophone } from './microphone';
 import { nativeNetwork } from './network';
 import { nativeRecordings } from './recordings';
+import { nativeReminders } from './reminders';
 import { nativeSqlite } from './sqlite';
 import { nativeSystemSettings } from './systemSettings';
+import { NativeTimePicker } from './TimePicker';
 import type { Services } from './types';
 
 export const nativeServices: Omit<Services, 'apiUrl'> = {
@@ -28,6 +30,8 @@ export const nativeServices: Omit<Services, 'apiUrl'> = {
   microphone: createNativeMicrophone(),
   network: nativeNetwork,
   recordings: nativeRecordings,
+  reminders: nativeReminders,
   sqlite: nativeSqlite,
   systemSettings: nativeSystemSettings,
+  TimePicker: NativeTimePicker,
 };

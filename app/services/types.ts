@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 import type { Appearance } from './appearance';
 import type { AudioPlayer } from './audioPlayer';
 import type { Billing } from './billing';
@@ -10,8 +12,10 @@ import type { KeyValueStorage } from './keyValueStorage';
 import type { Microphone } from './microphone';
 import type { Network } from './network';
 import type { Recordings } from './recordings';
+import type { Reminders } from './reminders';
 import type { Sqlite } from './sqlite';
 import type { SystemSettings } from './systemSettings';
+import type { TimePickerProps } from './TimePicker';
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
@@ -31,6 +35,8 @@ export interface Services {
   microphone: Microphone;
   network: Network;
   recordings: Recordings;
+  reminders: Reminders;
   sqlite: Sqlite;
   systemSettings: SystemSettings;
+  TimePicker: ComponentType<TimePickerProps>;
 }

@@ -9,8 +9,10 @@ import { browserAudioPlayer } from './audioPlayer';
 import { browserFiles } from './files';
 import { browserMicrophone } from './microphone';
 import { browserRecordings } from './recordings';
-import { fakeBilling } from '../fakes/billing';
+import { BrowserTimePicker } from './TimePicker';
+import { createFakeBilling } from '../fakes/billing';
 import { fakeGoogleSignIn } from '../fakes/googleSignIn';
+import { fakeReminders } from '../fakes/reminders';
 import { API_PORT } from '../ports';
 
 export const browserServices: Services = {
@@ -21,7 +23,10 @@ export const browserServices: Services = {
     `http://${location.hostname}:${API_PORT}`,
   appearance: { applyTheme: noop },
   audioPlayer: browserAudioPlayer,
-  billing: fakeBilling,
+  billing: createFakeBilling(
+    localStorage,
+    new URLSearchParams(location.search).get('billing') ?? undefined,
+  ),
   browser: nativeBrowser,
   files: browserFiles,
   googleSignIn: fakeGoogleSignIn,
@@ -32,8 +37,10 @@ export const browserServices: Services = {
   microphone: browserMicrophone,
   network: nativeNetwork,
   recordings: browserRecordings,
+  reminders: fakeReminders,
   sqlite: nativeSqlite,
   systemSettings: {
     openAppSettings: async () => alert('Allow the microphone in this browser’s site settings.'),
   },
+  TimePicker: BrowserTimePicker,
 };
