@@ -307,6 +307,41 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_lessons_module_id"), "lessons", ["module_id"], unique=False)
     op.create_table(
+        "mock_attempts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("exam_id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("IELTS", "TOEFL", name="examtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "inProgress",
+                "submitted",
+                "scored",
+                name="examattemptstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("sections", postgresql.JSONB(), nullable=False),
+        sa.Column("finished_sections", postgresql.JSONB(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("elapsed_seconds", sa.Integer(), nullable=False),
+        sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("result", postgresql.JSONB(), nullable=True),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_mock_attempts_due_at"), "mock_attempts", ["due_at"], unique=False)
+    op.create_index(op.f("ix_mock_attempts_user_id"), "mock_attempts", ["user_id"], unique=False)
+    op.create_table(
         "practiced_words",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -385,6 +420,37 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "mock_stages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_id", sa.Uuid(), nullable=False),
+        sa.Column("order", sa.Integer(), nullable=False),
+        sa.Column(
+            "section",
+            sa.Enum(
+                "listening",
+                "reading",
+                "writing",
+                "speaking",
+                name="examsection",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content", postgresql.JSONB(), nullable=False),
+        sa.Column("clips", postgresql.JSONB(), nullable=False),
+        sa.Column("started_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("deadline", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=True),
+        sa.Column("is_closed", sa.Boolean(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(), nullable=False),
+        sa.Column("recording_path", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("recording_analysis", postgresql.JSONB(), nullable=True),
+        sa.Column("assessments", postgresql.JSONB(), nullable=False),
+        sa.ForeignKeyConstraint(["attempt_id"], ["mock_attempts.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(op.f("ix_mock_stages_attempt_id"), "mock_stages", ["attempt_id"], unique=False)
+    op.create_table(
         "placement_attempts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("enrollment_id", sa.Uuid(), nullable=False),
@@ -415,6 +481,8 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_table("placement_attempts")
+    op.drop_index(op.f("ix_mock_stages_attempt_id"), table_name="mock_stages")
+    op.drop_table("mock_stages")
     op.drop_table("sync_counters")
     op.drop_index("ix_speech_attempts_recent", table_name="speech_attempts")
     op.drop_table("speech_attempts")
@@ -422,6 +490,9 @@ def downgrade() -> None:
     op.drop_table("purchases")
     op.drop_index("ix_practiced_words_version", table_name="practiced_words")
     op.drop_table("practiced_words")
+    op.drop_index(op.f("ix_mock_attempts_user_id"), table_name="mock_attempts")
+    op.drop_index(op.f("ix_mock_attempts_due_at"), table_name="mock_attempts")
+    op.drop_table("mock_attempts")
     op.drop_index(op.f("ix_lessons_module_id"), table_name="lessons")
     op.drop_table("lessons")
     op.drop_index("ix_lesson_progress_version", table_name="lesson_progress")
