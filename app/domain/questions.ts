@@ -19,7 +19,7 @@ export type Answer =
   | { kind: 'speech'; score: number };
 
 /** Returns the space-separated words of `sentence` without the punctuation around them. */
-export function splitIntoWords(sentence: string): string[] {
+export function listWordTiles(sentence: string): string[] {
   return sentence.match(/[\p{L}\p{N}](\S*[\p{L}\p{N}'’])?/gu) ?? [];
 }
 

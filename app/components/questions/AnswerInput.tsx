@@ -7,7 +7,7 @@ import {
   type Pair,
   type Question,
   scrambleItems,
-  splitIntoWords,
+  listWordTiles,
 } from '@/domain/questions';
 
 import { OptionList } from './OptionList';
@@ -64,7 +64,7 @@ function TypedInput({ question, isChecked, onChange, onSubmit }: InputProps<Ques
 }
 
 function OrderInput({ question, isChecked, onChange }: InputProps<OrderQuestion>): ReactNode {
-  const [words] = useState(() => scrambleItems(splitIntoWords(question.answer)));
+  const [words] = useState(() => scrambleItems(listWordTiles(question.answer)));
   const [value, setValue] = useState<number[]>([]);
   return (
     <WordTiles

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import type { GapQuestion, TargetLanguage } from '@/api/generated';
 import { Badge, Card, Column, type TextProps } from '@/design-system';
 import type { Answer, Question } from '@/domain/questions';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { GapSentence } from './GapSentence';
@@ -62,7 +61,6 @@ function GapPrompt({ question, answer, isChecked }: PromptProps<GapQuestion>): R
 /** What the learner reads or hears above the input. A `speak` question is its tap alternative. */
 export function QuestionPrompt({ question, ...props }: PromptProps<Question>): ReactNode {
   const { findTranslation } = useLocalization();
-  const isOnline = useIsOnline();
 
   switch (question.type) {
     case 'choice':
@@ -74,7 +72,7 @@ export function QuestionPrompt({ question, ...props }: PromptProps<Question>): R
         <Card>
           <ClipPlayer
             hasSpeedToggle
-            autoPlay={isOnline}
+            autoPlay
             source={{ text: question.answer, targetLang: props.targetLang }}
           />
         </Card>

@@ -1,0 +1,77 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { LessonRead } from '@/api/generated';
+import { FlowHeader } from '@/components/Headers';
+import { saveLessonProgress } from '@/database/lessons';
+import type { QuizScore } from '@/domain/questionQueue';
+import { useLocalMutation } from '@/hooks/useDatabase';
+import { useLocalization } from '@/hooks/useLocalization';
+
+import { GrammarStep } from './steps/GrammarStep';
+import { ListeningStep } from './steps/ListeningStep';
+import { MistakesStep } from './steps/MistakesStep';
+import { QuizStep } from './steps/QuizStep';
+import { ReadingStep } from './steps/ReadingStep';
+import { VocabularyStep } from './steps/VocabularyStep';
+
+interface LessonPlayerProps {
+  lesson: LessonRead;
+  initialStepIndex: number;
+  isFinishing: boolean;
+  onFinish: (score: QuizScore) => void;
+}
+
+/** Shows the lesson's steps in order and stores the current one, so that the lesson can resume. */
+export function LessonPlayer({
+  lesson,
+  initialStepIndex,
+  ...quizProps
+}: LessonPlayerProps): ReactNode {
+  const { t } = useTranslation();
+  const { localizeText } = useLocalization();
+  const stepCount = lesson.steps.length;
+  const [stepIndex, setStepIndex] = useState(Math.min(initialStepIndex, stepCount - 1));
+  const { mutate: saveStepIndex } = useLocalMutation((connection, index: number) =>
+    saveLessonProgress(connection, { id: lesson.id, status: 'inProgress', stepIndex: index }),
+  );
+  useEffect(() => saveStepIndex(stepIndex), [saveStepIndex, stepIndex]);
+
+  const step = lesson.steps[stepIndex];
+  if (!step) throw new Error(`lessonId=${lesson.id} has no step at stepIndex=${stepIndex}`);
+
+  const header = (
+    <FlowHeader
+      title={localizeText(lesson.title)}
+      subtitle={t('lesson.position', {
+        number: stepIndex + 1,
+        total: stepCount,
+        step: t(`lesson.steps.${step.type}`),
+      })}
+      progress={{ fraction: (stepIndex + 1) / stepCount, segmentCount: stepCount }}
+    />
+  );
+  const nextStep = lesson.steps[stepIndex + 1];
+  const controls = {
+    header,
+    nextLabel: nextStep ? t(`lesson.next.${nextStep.type}`) : t('lesson.finish'),
+    onNext: () => setStepIndex(stepIndex + 1),
+    onBack: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined,
+  };
+  const stepProps = { lesson, controls };
+
+  switch (step.type) {
+    case 'grammar':
+      return <GrammarStep payload={step.payload} {...stepProps} />;
+    case 'vocab':
+      return <VocabularyStep payload={step.payload} {...stepProps} />;
+    case 'reading':
+      return <ReadingStep payload={step.payload} {...stepProps} />;
+    case 'listening':
+      return <ListeningStep payload={step.payload} {...stepProps} />;
+    case 'mistakes':
+      return <MistakesStep payload={step.payload} {...stepProps} />;
+    case 'quiz':
+      return <QuizStep payload={step.payload} {...stepProps} {...quizProps} />;
+  }
+}
