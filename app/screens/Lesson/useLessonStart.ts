@@ -24,7 +24,7 @@ export function useLessonStart(lessonId: string): QueryState<LessonStart> {
       const lesson = downloadedLesson ?? (await getLesson({ path: { lessonId }, signal })).data;
       return { lesson, initialStepIndex };
     },
-    staleTime: 'static',
+    staleTime: Infinity,
     gcTime: 0,
   });
 }
