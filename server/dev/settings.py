@@ -22,3 +22,17 @@ def load_dev_settings() -> Settings:
     os.environ.setdefault("CORS_ORIGINS", '["*"]')
     os.environ.setdefault("PRERENDERED_PACKS_PER_MINUTE", "0")
     return Settings()
+
+
+def create_production_environment(settings: Settings, smtp_port: int) -> dict[str, str]:
+    """Return the variables that point the production entry point at local services."""
+    return {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "SECRET_KEY": settings.secret_key.get_secret_value(),
+        "MEDIA_LOCATION": settings.media_location,
+        "SMTP_HOST": "127.0.0.1",
+        "SMTP_PORT": str(smtp_port),
+        "SMTP_SECURITY": "none",
+        "SMTP_SENDER": "myna@example.com",
+    }

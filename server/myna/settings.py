@@ -30,5 +30,6 @@ class Settings(SpeechModelSettings):
     speech_thread_count: int = Field(default=os.cpu_count() or 1, ge=1)
     cors_origins: list[str] = []
     google_client_ids: list[str] = []
+    support_email: str | None = None
     language_model_url: str | None = None
     language_model_name: str | None = None

@@ -9,13 +9,14 @@ from uuid import uuid4
 
 import pytest
 import uvicorn
-from aiosmtpd.controller import Controller
 from sqlmodel import delete
 
 from dev import clients
 from dev.accounts import Course, create_account
 from dev.isolation import open_isolated_settings
+from dev.mailbox import run_smtp_server
 from dev.ports import find_free_port
+from dev.settings import create_production_environment
 from dev.stand_ins import create_dev_adapters
 from myna.application import create_app
 from myna.auth.models import SignInCode
@@ -28,7 +29,6 @@ from myna.speech.recognition.vosk_recognizer import VoskRecognizer
 from myna.users.models import User
 from myna.worker import create_worker
 from tests.learner import Learner
-from tests.mailbox import Mailbox
 
 
 @pytest.fixture(scope="session")
@@ -129,20 +129,15 @@ def job_context(app, resources):
 
 @pytest.fixture
 def smtp_server():
-    controller = Controller(
-        Mailbox(), hostname="127.0.0.1", port=find_free_port(), server_hostname="localhost"
-    )
-    controller.start()
-    yield controller
-    controller.stop()
+    with run_smtp_server() as server:
+        yield server
 
 
 @pytest.fixture
 def production_environment(monkeypatch, settings):
     """Points the production entry point and the command line at this test run's data."""
-    monkeypatch.setenv("DATABASE_URL", settings.database_url)
-    monkeypatch.setenv("REDIS_URL", settings.redis_url)
-    monkeypatch.setenv("MEDIA_LOCATION", settings.media_location)
+    for name, value in create_production_environment(settings, find_free_port()).items():
+        monkeypatch.setenv(name, value)
 
 
 @pytest.fixture(scope="session")

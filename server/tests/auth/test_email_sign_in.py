@@ -1,5 +1,6 @@
 import asyncio
 from datetime import timedelta
+from unittest.mock import Mock
 
 import pytest
 import time_machine
@@ -126,7 +127,7 @@ async def test_address_with_a_header_line_is_refused(request_code):
 
 
 async def test_smtp_refusal_is_reported(request_code, mailbox):
-    mailbox.smtp_reply = "550 Refused"
+    mailbox.handle_message = Mock(side_effect=OSError("mailbox is full"))
 
     assert (await request_code()).json()["code"] == "email_delivery_failed"
 
