@@ -4,9 +4,9 @@ import { subDays } from 'date-fns';
 
 import { App } from '@/App';
 import { recordActivity } from '@/database/activities';
+import { hasPendingRecords } from '@/database/records';
 import { getLocalDatabase } from '@/hooks/useDatabase';
 import { updateProfile } from '@/sync/account';
-import { hasPendingRecords } from '@/sync/records';
 import { apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { buildEnrollment, buildEntitlement, buildToken, buildUser } from '@testing/builders';
 import { FakeWebSocket } from '@testing/FakeWebSocket';
@@ -82,7 +82,7 @@ it('keeps unsynced records when the token has expired', async () => {
   await device.launchApp();
   await screen.findByText('Continue with email');
 
-  expect(await hasPendingRecords(device.database)).toBe(true);
+  expect(await device.database.read(hasPendingRecords)).toBe(true);
 });
 
 it('erases the database when the account was deleted on another device', async () => {
@@ -99,7 +99,7 @@ it('hides unsynced records from another account on the device', async () => {
   const device = createDevice();
   await device.finishQuiz();
 
-  expect(await hasPendingRecords(getLocalDatabase(device.sqlite, buildUser().id))).toBe(false);
+  expect(await getLocalDatabase(device.sqlite, buildUser().id).read(hasPendingRecords)).toBe(false);
 });
 
 describe('after the sync at launch', () => {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Span, Text, type TextProps } from '@/design-system';
 import { parseEmphasis } from '@/domain/emphasis';
+import { bindPunctuation } from '@/domain/punctuation';
 
 interface EmphasizedTextProps extends TextProps {
   children: string;
@@ -16,7 +17,7 @@ export function EmphasizedText({
 }: EmphasizedTextProps): ReactNode {
   return (
     <Text {...props}>
-      {parseEmphasis(children).map(({ text, isEmphasized }, index) =>
+      {parseEmphasis(bindPunctuation(children)).map(({ text, isEmphasized }, index) =>
         isEmphasized ? (
           <Span key={index} {...emphasis}>
             {text}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column, Halo, Row, spacing } from '@/design-system';
+import { Column, Halo, Icon, type IconData, Row, spacing } from '@/design-system';
 
 import { Mascot, type MascotPose } from './Mascot';
 
@@ -10,12 +10,13 @@ const COVERED_FRACTION = 0.22;
 
 interface MascotHeroProps {
   pose: MascotPose;
+  headwear?: IconData;
   /** Text beside the mascot. Without it, the mascot is centered. */
   children?: ReactNode;
 }
 
 /** The `hero` of a HeroPage: the mascot, half behind the panel. */
-export function MascotHero({ pose, children }: MascotHeroProps): ReactNode {
+export function MascotHero({ pose, headwear, children }: MascotHeroProps): ReactNode {
   const { width, height } = useWindowDimensions();
   const size = Math.min(children ? width * 0.44 : 220, height * 0.23);
   return (
@@ -30,11 +31,17 @@ export function MascotHero({ pose, children }: MascotHeroProps): ReactNode {
         style={{ marginBottom: -size * COVERED_FRACTION, marginTop: -spacing.xxl }}
       >
         <Mascot pose={pose} size={size} />
+        {headwear && (
+          <Column style={styles.headwear}>
+            <Icon icon={headwear} size={size * 0.34} />
+          </Column>
+        )}
       </Halo>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
+  headwear: { position: 'absolute', top: '-11%', left: '35%' },
   text: { zIndex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.xl },
 });

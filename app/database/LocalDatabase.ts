@@ -1,4 +1,4 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, once } from 'es-toolkit';
 
 import type { SqlConnection, Sqlite } from '@/services/sqlite';
 
@@ -47,13 +47,13 @@ export class LocalDatabase {
   }
 
   /** Deletes the file. Later operations fail instead of creating it again. */
-  async delete(): Promise<void> {
-    await this.read(async (connection) => {
+  readonly delete = once(() =>
+    this.read(async (connection) => {
       this.isDeleted = true;
       await connection.closeAsync();
       await this.sqlite.deleteDatabase(this.fileName);
-    });
-  }
+    }),
+  );
 
   private async getConnection(): Promise<SqlConnection> {
     if (this.isDeleted) throw new Error(`database of userId=${this.userId} is deleted`);

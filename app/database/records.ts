@@ -78,6 +78,10 @@ export async function listPendingRecords(
   return records;
 }
 
+export async function hasPendingRecords(connection: SqlConnection): Promise<boolean> {
+  return (await listPendingRecords(connection, 1)).length > 0;
+}
+
 /** Runs one statement per table, with that table's records as a JSON array. */
 async function runForEachTable(
   connection: SqlConnection,

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 import { useAccountStore } from '@/stores/account';
 import { useSessionStore } from '@/stores/session';
 
@@ -14,6 +15,7 @@ function SignedInApp(): ReactNode {
 }
 
 export function RootSwitch(): ReactNode {
+  useReminderSchedule();
   const hasToken = useSessionStore((state) => state.token !== null);
   // The iOS keychain outlives an uninstall, so a token alone does not mean signed in.
   const userId = useAccountStore((state) => (hasToken ? state.user?.id : undefined));

@@ -19,6 +19,8 @@ interface AccountState {
   /** Changes that are applied above and not yet sent to the server. */
   pendingUserUpdate: UserUpdate | null;
   pendingCourseSwitch: EnrollmentCreate | null;
+  /** Store receipts that the server has not yet accepted or refused. */
+  pendingReceipts: string[];
 }
 
 export const useAccountStore = create<AccountState>()(
@@ -29,10 +31,15 @@ export const useAccountStore = create<AccountState>()(
       entitlement: null,
       pendingUserUpdate: null,
       pendingCourseSwitch: null,
+      pendingReceipts: [],
     }),
     getPersistOptions('account'),
   ),
 );
+
+export function hasPendingAccountChanges(state: AccountState): boolean {
+  return Boolean(state.pendingUserUpdate ?? state.pendingCourseSwitch ?? state.pendingReceipts[0]);
+}
 
 /** Adds or replaces `enrollment`. An active one deactivates the others. */
 export function storeEnrollment(enrollment: EnrollmentRead): void {

@@ -10,8 +10,10 @@ import {
   updateUser,
   type UserUpdate,
 } from '@/api/generated';
-import { storeEnrollment, useAccountStore } from '@/stores/account';
+import { hasPendingAccountChanges, storeEnrollment, useAccountStore } from '@/stores/account';
 import { usePreferencesStore } from '@/stores/preferences';
+
+import { verifyPendingReceipts } from './purchases';
 
 function applyPreferences(profile: UserUpdate): void {
   usePreferencesStore.setState(pick(profile, ['theme', 'uiLanguage']));
@@ -56,6 +58,7 @@ async function pushAccountChanges(signal: AbortSignal): Promise<void> {
 
 /** Sends pending changes, then replaces the device's copy of the account with the server's. */
 export async function syncAccount(signal: AbortSignal): Promise<void> {
+  await verifyPendingReceipts(signal);
   await pushAccountChanges(signal);
 
   const initialState = useAccountStore.getState();
@@ -65,9 +68,7 @@ export async function syncAccount(signal: AbortSignal): Promise<void> {
     getEntitlement({ signal }),
   ]);
   const isOutdated =
-    useAccountStore.getState() !== initialState ||
-    initialState.pendingUserUpdate ||
-    initialState.pendingCourseSwitch;
+    useAccountStore.getState() !== initialState || hasPendingAccountChanges(initialState);
   if (isOutdated) return syncAccount(signal);
 
   useAccountStore.setState({ user, enrollments, entitlement });

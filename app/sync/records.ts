@@ -28,8 +28,3 @@ export async function syncRecords(
     hasMore = page.hasMore || request.records.length === PAGE_SIZE;
   }
 }
-
-export async function hasPendingRecords(database: LocalDatabase): Promise<boolean> {
-  const records = await database.read((connection) => listPendingRecords(connection, 1));
-  return records.length > 0;
-}

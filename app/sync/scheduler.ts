@@ -4,13 +4,15 @@ import { debounce } from 'es-toolkit';
 import { getErrorCode } from '@/api/errors';
 import { exchangeRecords } from '@/api/generated';
 import type { LocalDatabase } from '@/database/LocalDatabase';
+import { hasPendingRecords } from '@/database/records';
 import type { Services } from '@/services/types';
-import { useAccountStore } from '@/stores/account';
+import { hasPendingAccountChanges, useAccountStore } from '@/stores/account';
 import { requestSync, useSyncStore } from '@/stores/sync';
 
 import { syncAccount } from './account';
 import { subscribeToNotices } from './notices';
-import { hasPendingRecords, syncRecords } from './records';
+import { queueReceipt } from './purchases';
+import { syncRecords } from './records';
 import { endSession, eraseAccount, renewTokenIfDue } from './session';
 
 const CHANGE_DELAY_MS = 500;
@@ -19,9 +21,10 @@ const RETRY_DELAY_MS = 15_000;
 /** Requests a sync on reconnect, on foreground, after a local change and on a server notice. */
 function subscribeToTriggers(database: LocalDatabase, signal: AbortSignal): (() => void)[] {
   async function requestSyncIfPending(): Promise<void> {
-    const { pendingUserUpdate, pendingCourseSwitch } = useAccountStore.getState();
-    if (pendingUserUpdate || pendingCourseSwitch || (await hasPendingRecords(database)))
-      requestSync();
+    const isPending =
+      hasPendingAccountChanges(useAccountStore.getState()) ||
+      (await database.read(hasPendingRecords));
+    if (isPending) requestSync();
   }
   const handleChange = debounce(requestSyncIfPending, CHANGE_DELAY_MS, { signal });
 
@@ -76,6 +79,7 @@ export function startSyncScheduler(services: Services, database: LocalDatabase):
 
   const subscriptions = [
     useSyncStore.subscribe(handleRequests),
+    services.billing.onEntitlementChange(queueReceipt),
     ...subscribeToTriggers(database, signal),
   ];
   requestSync();

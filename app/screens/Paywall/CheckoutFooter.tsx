@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Column, spacing, Text } from '@/design-system';
+import { getErrorMessage } from '@/i18n/errorMessages';
+import type { PlanOffer } from '@/services/billing';
+import { useAccountStore } from '@/stores/account';
+
+import { type Checkout, useCheckout } from './useCheckout';
+import { usePriceFormat } from './usePriceFormat';
+
+function CheckoutNotice({ checkout: { data: outcome, error } }: { checkout: Checkout }): ReactNode {
+  const { t } = useTranslation();
+  const isVerificationPending = useAccountStore((state) => state.pendingReceipts.length > 0);
+
+  function getMessage(): string | null {
+    if (error)
+      return isVerificationPending ? t('paywall.verificationPending') : getErrorMessage(error);
+    return outcome && outcome !== 'purchased' ? t(`paywall.outcomes.${outcome}`) : null;
+  }
+
+  const message = getMessage();
+  return (
+    message !== null && (
+      <Card
+        fill={outcome === 'refused' ? 'danger' : 'lemon'}
+        style={{ paddingVertical: spacing.sm }}
+      >
+        <Text role="alert" variant="bodySmall" weight="semibold">
+          {message}
+        </Text>
+      </Card>
+    )
+  );
+}
+
+export function CheckoutFooter({ offer }: { offer: PlanOffer }): ReactNode {
+  const { t } = useTranslation();
+  const checkout = useCheckout();
+  const price = usePriceFormat(offer)(offer.price);
+  const hasTrial = offer.trialDays > 0;
+  const isRestoring = checkout.isPending && checkout.variables === 'restore';
+  const isPurchasing = checkout.isPending && !isRestoring;
+
+  return (
+    <>
+      <CheckoutNotice checkout={checkout} />
+      <Button
+        label={
+          hasTrial ? t('paywall.startTrial', { count: offer.trialDays }) : t('paywall.subscribe')
+        }
+        isLoading={isPurchasing}
+        disabled={isRestoring}
+        onPress={() => checkout.mutate(offer.plan)}
+      />
+      <Column>
+        <Text variant="caption" color="secondary" align="center">
+          {hasTrial
+            ? t(`paywall.plans.${offer.plan}.termsAfterTrial`, { price })
+            : t(`paywall.plans.${offer.plan}.terms`, { price })}
+        </Text>
+        <Button
+          variant="text"
+          size="small"
+          label={t('paywall.restore')}
+          isLoading={isRestoring}
+          disabled={isPurchasing}
+          onPress={() => checkout.mutate('restore')}
+        />
+      </Column>
+    </>
+  );
+}

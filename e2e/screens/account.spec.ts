@@ -1,0 +1,34 @@
+import { test } from '../support/fixtures';
+import { openSettings } from '../support/settings';
+
+test('settings', async ({ page, t, signIn, captureScreen }) => {
+  await signIn({ isPremium: true });
+  await openSettings(page, t);
+  await captureScreen('settings');
+
+  const sheetTitles = {
+    courses: t('settings.switchCourse'),
+    reminder: t('settings.reminder.title'),
+    'sign-out': t('settings.signOut.title'),
+    'delete-account': t('settings.deleteAccount.title'),
+  };
+  for (const [name, title] of Object.entries(sheetTitles)) {
+    await page.getByRole('button', { name: title }).click();
+    await captureScreen(`settings-${name}`);
+    await page.getByRole('button', { name: t('common.close') }).click();
+  }
+});
+
+test('paywall', async ({ page, t, signIn, captureScreen }) => {
+  await signIn();
+  await page.goto(`${page.url()}?billing=refused`);
+  await openSettings(page, t);
+  await page.getByRole('button', { name: t('settings.plan.tiers.free') }).click();
+  await captureScreen('paywall');
+
+  await page.getByRole('button', { name: t('paywall.startTrial', { count: 7 }) }).click();
+  await captureScreen('paywall-refused');
+
+  await page.getByRole('button', { name: t('paywall.restore') }).click();
+  await captureScreen('paywall-nothing-to-restore');
+});
