@@ -4,6 +4,7 @@ from uuid import uuid4
 
 from fastapi import APIRouter
 
+from dev import exam_routes, tutor_routes
 from dev.accounts import Course, create_account
 from myna.auth.schemas import SessionRead
 from myna.auth.sessions import create_session
@@ -13,6 +14,8 @@ from myna.schemas import Schema
 from myna.users.models import User
 
 router = APIRouter(prefix="/dev")
+router.include_router(exam_routes.router)
+router.include_router(tutor_routes.router)
 
 
 class LearnerCreate(Schema):

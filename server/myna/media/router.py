@@ -1,42 +1,10 @@
-import re
-from http import HTTPStatus
-from pathlib import PurePosixPath
-from typing import Annotated
-
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Response
 
 from myna.dependencies import ResourcesDep
-from myna.errors import ApiError, NotFoundError, UnauthorizedError
-
-MEDIA_TYPES = {
-    ".json": "application/json",
-    ".m4a": "audio/mp4",
-    ".mp3": "audio/mpeg",
-    ".ogg": "audio/ogg",
-    ".wav": "audio/wav",
-    ".webm": "audio/webm",
-}
-SINGLE_RANGE_PATTERN = re.compile(r"bytes=(?:(\d{1,15})-(\d{0,15})|-(\d{1,15}))")
+from myna.errors import UnauthorizedError
+from myna.media.responses import RangeHeader, create_media_response
 
 router = APIRouter(tags=["media"])
-
-
-class RangeNotSatisfiableError(ApiError):
-    status_code = HTTPStatus.REQUESTED_RANGE_NOT_SATISFIABLE
-    code = "range_not_satisfiable"
-
-
-def _parse_range(header: str, size_bytes: int) -> slice | None:
-    """Return None for anything but a single byte range, which RFC 9110 lets a server ignore."""
-    match = SINGLE_RANGE_PATTERN.fullmatch(header)
-    if match is None:
-        return None
-    first_index, last_index, suffix_length = match.groups()
-    start = int(first_index) if first_index else max(0, size_bytes - int(suffix_length))
-    stop = min(int(last_index) + 1, size_bytes) if last_index else size_bytes
-    if start >= stop:
-        raise RangeNotSatisfiableError(f"range={header} is outside size_bytes={size_bytes}")
-    return slice(start, stop)
 
 
 # Clients receive complete URLs from other endpoints, so this one needs no generated function.
@@ -45,18 +13,8 @@ async def get_media_file(
     path: str,
     resources: ResourcesDep,
     token: str = "",
-    range_header: Annotated[str, Header(alias="Range")] = "",
+    range_header: RangeHeader = "",
 ) -> Response:
     if resources.token_signer.verify_token("media", token) != path:
         raise UnauthorizedError("media token was signed for another path")
-    data = await resources.media_storage.read_file(path)
-    if data is None:
-        raise NotFoundError(f"no media file at path={path}")
-
-    media_type = MEDIA_TYPES.get(PurePosixPath(path).suffix, "application/octet-stream")
-    headers = {"Accept-Ranges": "bytes", "Cache-Control": "private, max-age=3600"}
-    byte_range = _parse_range(range_header, len(data))
-    if byte_range is None:
-        return Response(data, HTTPStatus.OK, headers, media_type)
-    headers["Content-Range"] = f"bytes {byte_range.start}-{byte_range.stop - 1}/{len(data)}"
-    return Response(data[byte_range], HTTPStatus.PARTIAL_CONTENT, headers, media_type)
+    return await create_media_response(resources, path, range_header)
