@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useBackgroundSync } from '@/hooks/useBackgroundSync';
+import { useBackgroundDownloads } from '@/hooks/useDownloads';
 import { useReminderSchedule } from '@/hooks/useReminderSchedule';
 import { useAccountStore } from '@/stores/account';
 import { useSessionStore } from '@/stores/session';
@@ -11,6 +12,7 @@ import { SignedOutNavigator } from './SignedOutNavigator';
 
 function SignedInApp(): ReactNode {
   useBackgroundSync();
+  useBackgroundDownloads();
   return <SignedInNavigator />;
 }
 

@@ -25,6 +25,7 @@ import {
 } from '@/design-system';
 import { NATIVE_LANGUAGE_NAMES } from '@/domain/languages';
 import { useActiveEnrollment } from '@/hooks/useAccount';
+import { useDownloadSummary } from '@/hooks/useDownloads';
 import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import type { ScreenProps } from '@/navigators/types';
 import { usePreferencesStore } from '@/stores/preferences';
@@ -44,6 +45,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
   const { t } = useTranslation();
   const { theme, uiLanguage } = usePreferencesStore();
   const { targetLang, level } = useActiveEnrollment();
+  const downloadSummary = useDownloadSummary();
   const openWebPage = useOpenWebPage();
   const [openSheet, setOpenSheet] = useState<'language' | 'course' | null>(null);
 
@@ -84,6 +86,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <ListRow
           leading={<IconTile icon={downloadIcon} fill="peach" />}
           title={t('settings.downloads')}
+          value={downloadSummary}
           onPress={() => navigation.navigate('Downloads')}
         />
         <ListRow
