@@ -1,13 +1,12 @@
 import retryIcon from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
 import checkmarkIcon from '@iconify-icons/fluent/checkmark-24-filled';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import type { SpeechAttemptRead } from '@/api/generated';
 import { Badge, Column, CountUp, ProgressRing, Row, Text } from '@/design-system';
 import { getScoreTone, isPassingScore, listWeakWords, MAX_SCORE } from '@/domain/pronunciation';
-import { useServices } from '@/services/context';
+import { useScoreAnnouncement } from '@/hooks/speech/useScoreAnnouncement';
 
 // Larger text does not fit inside the ring.
 const MAX_RING_FONT_SCALE = 1.1;
@@ -20,17 +19,11 @@ interface ScoreSummaryProps {
 /** An attempt's score and verdict, which are also announced and felt. */
 export function ScoreSummary({ attempt, isCompact }: ScoreSummaryProps): ReactNode {
   const { t } = useTranslation();
-  const { haptics } = useServices();
   const { score } = attempt;
   const tone = getScoreTone(score);
   const isPassed = isPassingScore(score);
   const weakWordCount = listWeakWords(attempt.wordScores).length;
-  const verdict = t(`speech.verdicts.${tone}`);
-
-  useEffect(() => {
-    haptics.playPattern(isPassed ? 'success' : 'failure');
-    AccessibilityInfo.announceForAccessibility(`${verdict} ${score} ${t('speech.scoreScale')}`);
-  }, [haptics, isPassed, score, t, verdict]);
+  useScoreAnnouncement(score);
 
   return (
     <Row gap="md">
@@ -58,7 +51,7 @@ export function ScoreSummary({ attempt, isCompact }: ScoreSummaryProps): ReactNo
           label={isPassed ? t('speech.passed') : t('speech.notPassed')}
         />
         <Text role="heading" variant={isCompact ? 'section' : 'title'}>
-          {verdict}
+          {t(`speech.verdicts.${tone}`)}
         </Text>
         <Text variant="bodySmall" color="secondary">
           {weakWordCount > 0
