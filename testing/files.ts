@@ -1,6 +1,8 @@
 import { client } from '@/api/generated/client.gen';
 import type { Files } from '@/services/files';
 
+import { listEntryNames } from '../dev/browser/files';
+
 /** Files in memory. Downloads are answered by `apiMock`. */
 export function createInMemoryFiles(): Files & { contentsByPath: Map<string, string> } {
   const contentsByPath = new Map<string, string>();
@@ -12,6 +14,7 @@ export function createInMemoryFiles(): Files & { contentsByPath: Map<string, str
     readText: async (path) => contentsByPath.get(path) ?? '',
     writeBase64: async (path, base64) => void contentsByPath.set(path, base64),
     getUri: async (path) => `file:///${path}`,
+    listDirectory: async (path) => listEntryNames([...contentsByPath.keys()], path),
     async deleteDirectory(path) {
       for (const filePath of contentsByPath.keys()) {
         if (filePath.startsWith(`${path}/`)) contentsByPath.delete(filePath);

@@ -7,12 +7,36 @@ export interface DownloadedClip {
   levels: number[];
 }
 
+export interface PackContent {
+  lessons: LessonRead[];
+  clips: (DownloadedClip & { text: string; voice: Voice })[];
+}
+
+export async function replaceDownloadedContent(
+  connection: SqlConnection,
+  moduleId: string,
+  { lessons, clips }: PackContent,
+): Promise<void> {
+  await connection.runAsync('DELETE FROM downloaded_lessons WHERE module_id = ?', [moduleId]);
+  await connection.runAsync('DELETE FROM downloaded_clips WHERE module_id = ?', [moduleId]);
+  await connection.runAsync(
+    `INSERT INTO downloaded_lessons SELECT value ->> 'id', ?, value FROM json_each(?)`,
+    [moduleId, JSON.stringify(lessons)],
+  );
+  await connection.runAsync(
+    `INSERT INTO downloaded_clips
+     SELECT value ->> 'text', value ->> 'voice', ?, value FROM json_each(?)`,
+    [moduleId, JSON.stringify(clips)],
+  );
+}
+
+/** A lesson that moved to another module can be in two packs. The later download wins. */
 export async function findDownloadedLesson(
   connection: SqlConnection,
   lessonId: string,
 ): Promise<LessonRead | null> {
   const row = await connection.getFirstAsync<{ lesson: string }>(
-    'SELECT lesson FROM downloaded_lessons WHERE id = ?',
+    'SELECT lesson FROM downloaded_lessons WHERE id = ? ORDER BY rowid DESC',
     [lessonId],
   );
   return row && JSON.parse(row.lesson);

@@ -44,16 +44,25 @@ const CREATE_SYNCED_TABLES = `
   CREATE TABLE documents (key TEXT PRIMARY KEY, value TEXT NOT NULL);
 `;
 
+// `state` describes the latest request. `local_path`, `version` and `size_bytes` describe the
+// installed pack, so they keep their values while an update is queued, running or failed.
 const CREATE_DOWNLOAD_TABLES = `
   CREATE TABLE downloads (
     module_id TEXT PRIMARY KEY,
-    target_lang TEXT NOT NULL
+    target_lang TEXT NOT NULL,
+    module TEXT NOT NULL,
+    state TEXT NOT NULL CHECK (state IN ('queued', 'downloading', 'ready', 'failed')),
+    queue_position INTEGER NOT NULL,
+    local_path TEXT,
+    version INTEGER,
+    size_bytes INTEGER NOT NULL DEFAULT 0
   );
 
   CREATE TABLE downloaded_lessons (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     module_id TEXT NOT NULL REFERENCES downloads ON DELETE CASCADE,
-    lesson TEXT NOT NULL
+    lesson TEXT NOT NULL,
+    PRIMARY KEY (id, module_id)
   );
 
   CREATE TABLE downloaded_clips (

@@ -7,6 +7,8 @@ export interface Files {
   writeBase64(path: string, base64: string): Promise<void>;
   /** Returns a URI that an audio player can open. */
   getUri(path: string): Promise<string>;
+  /** Returns the names of the entries, or none when the directory does not exist. */
+  listDirectory(path: string): Promise<string[]>;
   /** Does nothing when the directory does not exist. */
   deleteDirectory(path: string): Promise<void>;
 }
@@ -24,6 +26,10 @@ export const nativeFiles: Files = {
   readText: (path) => new File(Paths.document, path).text(),
   writeBase64: async (path, base64) => prepareFile(path).write(base64, { encoding: 'base64' }),
   getUri: async (path) => new File(Paths.document, path).uri,
+  async listDirectory(path) {
+    const directory = new Directory(Paths.document, path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
   async deleteDirectory(path) {
     const directory = new Directory(Paths.document, path);
     if (directory.exists) directory.delete();

@@ -1,3 +1,6 @@
+import axios from 'axios';
+import { uniq } from 'es-toolkit';
+
 import type { Files } from '@/services/files';
 
 const CACHE_NAME = 'files';
@@ -12,21 +15,42 @@ async function readFile(path: string): Promise<Response> {
   return response;
 }
 
+async function listFilePaths(): Promise<string[]> {
+  const requests = await (await caches.open(CACHE_NAME)).keys();
+  return requests.map((request) => new URL(request.url).pathname.slice(1));
+}
+
+/** Lists `directory` in a store that has only files. */
+export function listEntryNames(filePaths: string[], directory: string): string[] {
+  const prefix = `${directory}/`;
+  return uniq(
+    filePaths
+      .filter((path) => path.startsWith(prefix))
+      .flatMap((path) => path.slice(prefix.length).split('/', 1)),
+  );
+}
+
 /** Files in the browser's Cache Storage. */
 export const browserFiles: Files = {
-  async downloadFile(url, path, { headers, signal }) {
-    const response = await fetch(url, { headers, signal });
-    if (!response.ok) throw new Error(`download failed with status=${response.status}`);
-    await writeFile(path, new Response(await response.blob()));
+  async downloadFile(url, path, { headers, signal, onProgress }) {
+    const response = await axios.get<Blob>(url, {
+      headers,
+      signal,
+      responseType: 'blob',
+      onDownloadProgress: ({ loaded, total = -1 }) =>
+        onProgress?.({ bytesWritten: loaded, totalBytes: total }),
+    });
+    await writeFile(path, new Response(response.data));
   },
   readText: async (path) => (await readFile(path)).text(),
   writeBase64: async (path, base64) =>
     writeFile(path, await fetch(`data:audio/mpeg;base64,${base64}`)),
   getUri: async (path) => URL.createObjectURL(await (await readFile(path)).blob()),
+  listDirectory: async (path) => listEntryNames(await listFilePaths(), path),
   async deleteDirectory(path) {
     const cache = await caches.open(CACHE_NAME);
-    for (const request of await cache.keys()) {
-      if (new URL(request.url).pathname.startsWith(`/${path}/`)) await cache.delete(request);
+    for (const filePath of await listFilePaths()) {
+      if (filePath.startsWith(`${path}/`)) await cache.delete(`/${filePath}`);
     }
   },
 };

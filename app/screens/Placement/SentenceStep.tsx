@@ -1,0 +1,89 @@
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { PlacementSentenceRead } from '@/api/generated';
+import { MascotHero } from '@/components/MascotHero';
+import { PromptText } from '@/components/questions/QuestionPrompt';
+import { RecorderBar } from '@/components/speech/RecorderBar';
+import { RecordingError } from '@/components/speech/RecordingError';
+import { Button, Column, Entrance, HeroPage, Row, spacing, Text } from '@/design-system';
+import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
+import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
+
+import type { PlacementActions } from './usePlacementAttempt';
+
+interface SentenceStepProps {
+  sentence: PlacementSentenceRead;
+  header: ReactNode;
+  actions: PlacementActions;
+}
+
+export function SentenceStep({ sentence, header, actions }: SentenceStepProps): ReactNode {
+  const { t } = useTranslation();
+  const { itemId, text } = sentence;
+  const { recorder, attempt, error, resendRecording } = usePronunciationScorer({
+    text,
+    onScore: submitAttempt,
+  });
+  const isMicrophoneDenied = useMicrophonePermission().status === 'denied';
+  const replaceSentence = useEffectEvent(actions.replaceSentence);
+  const isBusy = actions.isSending || recorder.status !== 'idle';
+
+  useEffect(() => {
+    if (isMicrophoneDenied) replaceSentence();
+  }, [isMicrophoneDenied]);
+
+  function submitAttempt({ id }: { id: string }): void {
+    actions.sendAnswer({ itemId, speechAttemptId: id });
+  }
+
+  // A scored attempt is sent at once. Its button sends it again after a failure.
+  const footer = attempt ? (
+    <Button
+      label={t('placement.showResult')}
+      isLoading={actions.isSending}
+      onPress={() => submitAttempt(attempt)}
+    />
+  ) : (
+    <>
+      <Row wrap justify="space-around">
+        <Button
+          variant="text"
+          size="small"
+          label={t('placement.unknownAnswer')}
+          disabled={isBusy}
+          onPress={() => actions.sendAnswer({ itemId })}
+        />
+        <Button
+          variant="text"
+          size="small"
+          label={t('questions.cannotSpeak')}
+          disabled={isBusy}
+          onPress={actions.replaceSentence}
+        />
+      </Row>
+      <RecorderBar recorder={recorder} disabled={actions.isSending} />
+    </>
+  );
+  return (
+    <HeroPage
+      growingPart="hero"
+      header={header}
+      hero={<MascotHero pose={recorder.status === 'idle' ? 'speaking' : 'listening'} />}
+      footer={footer}
+    >
+      <Entrance style={{ gap: spacing.md }}>
+        <Column gap="xxs">
+          <Text variant="label" color="brand">
+            {t('placement.skills.speaking')}
+          </Text>
+          <Text weight="medium" color="secondary">
+            {t('placement.readAloud')}
+          </Text>
+        </Column>
+        <PromptText>{text}</PromptText>
+      </Entrance>
+      <RecordingError error={error} onResend={resendRecording} />
+    </HeroPage>
+  );
+}
