@@ -4,6 +4,7 @@ import { dirname, join } from 'node:path';
 import { memoize } from 'es-toolkit';
 
 import type { LessonRead, Level, TargetLanguage } from '@/api/generated';
+import type { Question } from '@/domain/questions';
 
 const LESSON_PATH = /^[abc][12].\d[\w-]+.\d[\w-]+\.json$/;
 const SENTENCE_DEFAULTS = { translation: {} };
@@ -65,4 +66,10 @@ export function loadLesson(lessonId: string): LessonRead {
   );
   if (!lesson) throw new Error(`no content file has lessonId=${lessonId}`);
   return lesson;
+}
+
+export function listStepQuestions(step: LessonRead['steps'][number]): Question[] {
+  if (step.type === 'quiz') return step.payload;
+  if (step.type !== 'reading' && step.type !== 'listening') return [];
+  return step.payload.questions.map((question) => ({ ...question, type: 'choice', reason: {} }));
 }

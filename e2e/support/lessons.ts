@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type { ComprehensionQuestion, LessonRead } from '@/api/generated';
+import type { LessonRead } from '@/api/generated';
 import { listWordTiles, type Question } from '@/domain/questions';
-import { loadLesson } from '@testing/lessons';
+import { listStepQuestions, loadLesson } from '@testing/lessons';
 
 /** Called on each page of a lesson before leaving it, with a name such as "gap-feedback". */
 type PageCallback = (name: string) => Promise<void>;
@@ -34,12 +34,8 @@ async function enterAnswer(page: Page, t: TFunction, question: Question): Promis
   }
 }
 
-function toChoiceQuestion(question: ComprehensionQuestion): Question {
-  return { ...question, type: 'choice', reason: {} };
-}
-
 /** Answers `questions` correctly and stops at the last one's feedback. */
-export async function answerQuestions(
+async function answerQuestions(
   page: Page,
   t: TFunction,
   questions: Question[],
@@ -71,7 +67,7 @@ export async function playStep(
 
   if (step.type === 'reading' || step.type === 'listening') {
     await pressButton(page, t('lesson.next.questions'));
-    await answerQuestions(page, t, step.payload.questions.map(toChoiceQuestion), onQuestionPage);
+    await answerQuestions(page, t, listStepQuestions(step), onQuestionPage);
   }
   if (step.type === 'listening') {
     await pressButton(page, t('lesson.next.transcript'));
@@ -90,4 +86,12 @@ export async function playLesson(
   const lesson = loadLesson(lessonId);
   for (const stepIndex of lesson.steps.keys()) await playStep(page, t, lesson, stepIndex, onPage);
   await page.getByRole('heading', { name: t('lesson.summary.title') }).waitFor();
+}
+
+/** Opens the lesson that Home offers. */
+export async function openNextLesson(page: Page, t: TFunction): Promise<void> {
+  await page
+    .getByText(t('home.lesson.start'))
+    .or(page.getByText(t('home.lesson.continue')))
+    .click();
 }

@@ -2,10 +2,12 @@ import microphoneOffIcon from '@iconify-icons/fluent/mic-off-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SpeakQuestion, TargetLanguage } from '@/api/generated';
+import type { SpeakQuestion, TargetLanguage, WordScore } from '@/api/generated';
+import { savePracticedWords } from '@/database/practicedWords';
 import { Button, Card, Column, Row } from '@/design-system';
 import type { Answer } from '@/domain/questions';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
+import { useLocalMutation } from '@/hooks/useDatabase';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { type QuestionLayout, QuestionPage } from './QuestionPage';
@@ -33,10 +35,16 @@ export function SpokenQuestion({
 }: SpokenQuestionProps): ReactNode {
   const { t } = useTranslation();
   const translation = useLocalization().findTranslation(question.translation);
+  const wordScoresMutation = useLocalMutation((connection, wordScores: WordScore[]) =>
+    savePracticedWords(connection, targetLang, wordScores),
+  );
   const phrase = { text: question.answer, targetLang };
   const { recorder, words, attempt, error, resendRecording } = usePronunciationScorer({
     ...phrase,
-    onScore: ({ score }) => onSubmit({ kind: 'speech', score }),
+    onScore({ score, wordScores }) {
+      wordScoresMutation.mutate(wordScores);
+      onSubmit({ kind: 'speech', score });
+    },
   });
 
   const footer = (

@@ -1,0 +1,54 @@
+import { createEnrollment, exchangeRecords } from '@/api/generated';
+import { loadLesson } from '@testing/lessons';
+
+import { expect, test } from '../support/fixtures';
+import { openNextLesson, playStep, pressButton } from '../support/lessons';
+
+test('a lesson resumes after a restart, and its result reaches the server', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const lesson = loadLesson('es-introduce-yourself');
+  const { client } = await signIn();
+  await openNextLesson(page, t);
+  for (const stepIndex of [0, 1, 2]) await playStep(page, t, lesson, stepIndex);
+  await expect(page.getByRole('button', { name: t('speech.pause') })).toBeVisible();
+
+  await page.reload();
+  await openNextLesson(page, t);
+  await expect(page.getByText('Step 4 of 6 · Listening')).toBeVisible();
+  for (const stepIndex of [3, 4, 5]) await playStep(page, t, lesson, stepIndex);
+
+  await expect(page.getByText('8 new flashcards')).toBeVisible();
+  await expect
+    .poll(
+      async () =>
+        (await exchangeRecords({ client, body: { cursor: 0, records: [] } })).data.records,
+    )
+    .toContainEqual(expect.objectContaining({ type: 'lesson', subjectId: lesson.id, xp: 30 }));
+
+  await pressButton(page, t('lesson.summary.nextLesson'));
+  await expect(page.getByText('Step 1 of 6 · Grammar')).toBeVisible();
+});
+
+test('acceptance check 11: the game is hidden for German and shown for English', async ({
+  page,
+  t,
+  signIn,
+}) => {
+  const { client } = await signIn({ targetLang: 'en' });
+  await createEnrollment({ client, body: { targetLang: 'de', goal: 'work' } });
+  await page.reload();
+  const gameCard = page.getByRole('button', { name: 'Word Runner' });
+  const courseSwitcher = page.getByRole('button', { name: 'Switch course: German' });
+
+  await page.getByRole('tab', { name: t('common.tabs.Practice') }).click();
+  await expect(page.getByRole('button', { name: t('practice.quiz.title') })).toBeVisible();
+  await expect(courseSwitcher).toBeVisible();
+  await expect(gameCard).toBeHidden();
+
+  await courseSwitcher.click();
+  await page.getByRole('radio', { name: 'English' }).click();
+  await expect(gameCard).toBeVisible();
+});

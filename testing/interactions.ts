@@ -1,0 +1,6 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+
+/** Presses each text in turn, once it is on the screen. */
+export async function pressTexts(...texts: string[]): Promise<void> {
+  for (const text of texts) await fireEventAsync.press(await screen.findByText(text));
+}
