@@ -1,10 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { ActivityRecord, ActivityType } from '@/api/generated';
-import { type ActivityDay, type ActivityTotals, BASE_XP, getLocalDate } from '@/domain/activities';
-import { STREAK_ACTIVITY_TYPES } from '@/domain/streak';
+import type { ActivityRecord } from '@/api/generated';
+import { BASE_XP, getLocalDate } from '@/domain/activities';
 import type { SqlConnection } from '@/services/sqlite';
 
+import { enqueueAchievementCheck } from './achievements';
 import { insertRecord } from './records';
 
 type NewActivity = Pick<ActivityRecord, 'type' | 'targetLang'> &
@@ -16,7 +16,7 @@ export async function recordActivity(
   { type, targetLang, id = randomUUID(), subjectId = null, xp = BASE_XP[type] }: NewActivity,
 ): Promise<void> {
   const now = new Date();
-  await insertRecord(connection, {
+  const isInserted = await insertRecord(connection, {
     kind: 'activity',
     id,
     type,
@@ -26,23 +26,5 @@ export async function recordActivity(
     localDate: getLocalDate(now),
     updatedAt: now.toISOString(),
   });
-}
-
-export async function getActivityTotals(connection: SqlConnection): Promise<ActivityTotals> {
-  // The inner query groups in index order, so that only its few result rows need sorting.
-  const days = await connection.getAllAsync<ActivityDay>(
-    `SELECT local_date AS date, sum(xp) AS xp,
-       total(count) FILTER (WHERE type IN (SELECT value FROM json_each(?))) AS streakActivityCount
-     FROM (
-       SELECT type, local_date, sum(xp) AS xp, count(*) AS count
-       FROM activities GROUP BY type, local_date
-     )
-     GROUP BY local_date ORDER BY local_date`,
-    [JSON.stringify(STREAK_ACTIVITY_TYPES)],
-  );
-  const counts = await connection.getAllAsync<{ type: ActivityType; count: number }>(
-    'SELECT type, count(*) AS count FROM activities GROUP BY type',
-    [],
-  );
-  return { days, countsByType: Object.fromEntries(counts.map((row) => [row.type, row.count])) };
+  if (isInserted) await enqueueAchievementCheck(connection, id);
 }

@@ -1,17 +1,22 @@
-import { pick } from 'es-toolkit';
+import { secondsInDay } from 'date-fns/constants';
+import { invariant, pick } from 'es-toolkit';
 
 import type { CardRecord, TargetLanguage, VocabularyEntry } from '@/api/generated';
 import { getWordId } from '@/domain/words';
 import type { SqlConnection } from '@/services/sqlite';
 
-import { insertRecord } from './records';
+import { insertRecord, listRecords } from './records';
 
 const INITIAL_EASE = 2.5;
+const MAX_SESSION_CARD_COUNT = 30;
 
 export type CardContent = Pick<CardRecord, 'targetLang' | 'word' | 'translation' | 'example'> &
   Partial<Pick<CardRecord, 'exampleTranslation' | 'partOfSpeech' | 'gender' | 'picture'>>;
 
-export function createCardContent(targetLang: TargetLanguage, entry: VocabularyEntry): CardContent {
+export function createCardContent(
+  targetLang: TargetLanguage,
+  entry: Omit<VocabularyEntry, 'forms'>,
+): CardContent {
   return {
     ...pick(entry, ['word', 'translation', 'partOfSpeech', 'gender', 'picture']),
     targetLang,
@@ -45,14 +50,43 @@ export async function createCard(
   });
 }
 
-export async function countDueCards(
+/** Returns the cards of one review session: earliest due first, and then most lapses. */
+export function listDueCards(
   connection: SqlConnection,
   targetLang: TargetLanguage,
   time: Date,
-): Promise<number> {
-  const row = await connection.getFirstAsync<{ count: number }>(
-    'SELECT count(*) AS count FROM cards WHERE target_lang = ? AND due_at_seconds <= ?',
-    [targetLang, time.getTime() / 1000],
+): Promise<CardRecord[]> {
+  return listRecords(
+    connection,
+    'card',
+    'WHERE target_lang = ? AND due_at_seconds <= ? ORDER BY due_at_seconds, lapses DESC LIMIT ?',
+    [targetLang, time.getTime() / 1000, MAX_SESSION_CARD_COUNT],
   );
-  return row?.count ?? 0;
+}
+
+export interface DeckSummary {
+  cardCount: number;
+  dueCount: number;
+  /** Includes the cards that are already due. */
+  dueWithinDayCount: number;
+  /** Null when there are no cards. */
+  firstDueAtSeconds: number | null;
+}
+
+export async function getDeckSummary(
+  connection: SqlConnection,
+  targetLang: TargetLanguage,
+  time: Date,
+): Promise<DeckSummary> {
+  const timeSeconds = time.getTime() / 1000;
+  const summary = await connection.getFirstAsync<DeckSummary>(
+    `SELECT count(*) AS cardCount,
+       count(*) FILTER (WHERE due_at_seconds <= ?) AS dueCount,
+       count(*) FILTER (WHERE due_at_seconds <= ?) AS dueWithinDayCount,
+       min(due_at_seconds) AS firstDueAtSeconds
+     FROM cards WHERE target_lang = ?`,
+    [timeSeconds, timeSeconds + secondsInDay, targetLang],
+  );
+  invariant(summary, 'an aggregate query returns one row');
+  return summary;
 }

@@ -33,7 +33,7 @@ export interface ActivityDay {
   streakActivityCount: number;
 }
 
-export interface ActivityTotals {
+interface ActivityTotals {
   /** In ascending order. A date without activities is absent. */
   days: ActivityDay[];
   countsByType: Partial<Record<ActivityType, number>>;
@@ -41,6 +41,8 @@ export interface ActivityTotals {
 
 export interface ActivitySummary extends ActivityTotals {
   today: string;
+  /** The dates that count for the streak. */
+  activeDates: string[];
   streak: Streak;
   todayXp: number;
   totalXp: number;
@@ -52,6 +54,7 @@ export function summarizeActivities(totals: ActivityTotals, today: string): Acti
   return {
     ...totals,
     today,
+    activeDates,
     streak: computeStreak(activeDates, today),
     todayXp: days.find((day) => day.date === today)?.xp ?? 0,
     totalXp: sumBy(days, (day) => day.xp),

@@ -1,5 +1,5 @@
-import { getActivityTotals } from '@/database/activities';
-import { type ActivitySummary, getLocalDate, summarizeActivities } from '@/domain/activities';
+import { getActivitySummary } from '@/database/activitySummary';
+import { type ActivitySummary, getLocalDate } from '@/domain/activities';
 
 import type { QueryState } from './useCachedQuery';
 import { useCurrentTime } from './useCurrentTime';
@@ -8,7 +8,7 @@ import { useLocalQuery } from './useDatabase';
 /** Returns the streak and XP of the whole account, across its courses. */
 export function useActivitySummary(): QueryState<ActivitySummary> {
   const today = getLocalDate(useCurrentTime());
-  return useLocalQuery(['activitySummary', today], async (connection) =>
-    summarizeActivities(await getActivityTotals(connection), today),
+  return useLocalQuery(['activitySummary', today], (connection) =>
+    getActivitySummary(connection, today),
   );
 }

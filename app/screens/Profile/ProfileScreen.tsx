@@ -1,8 +1,40 @@
 import type { ReactNode } from 'react';
 
-import { TitleHeader } from '@/components/Headers';
-import { Page } from '@/design-system';
+import { PlanRow } from '@/components/PlanRow';
+import { QueryFallback } from '@/components/QueryStates';
+import { Entrance, ListGroup, Page } from '@/design-system';
+import { useActivitySummary } from '@/hooks/useActivitySummary';
+
+import { AchievementsCard } from './AchievementsCard';
+import { LevelCompletionCard } from './LevelCompletionCard';
+import { ProfileHeader } from './ProfileHeader';
+import { WeeklyXpCard } from './WeeklyXpCard';
 
 export function ProfileScreen(): ReactNode {
-  return <Page header={<TitleHeader title="Profile" />}>{null}</Page>;
+  const summaryQuery = useActivitySummary();
+  const summary = summaryQuery.data;
+  return (
+    <Page hasTabBar header={<ProfileHeader summary={summary} />}>
+      {summary ? (
+        <>
+          <Entrance>
+            <WeeklyXpCard summary={summary} />
+          </Entrance>
+          <Entrance index={1}>
+            <LevelCompletionCard />
+          </Entrance>
+          <Entrance index={2}>
+            <AchievementsCard summary={summary} />
+          </Entrance>
+          <Entrance index={3}>
+            <ListGroup>
+              <PlanRow />
+            </ListGroup>
+          </Entrance>
+        </>
+      ) : (
+        <QueryFallback query={summaryQuery} skeletonHeights={[260, 132, 170]} />
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,103 @@
+import compassPicture from '@iconify-icons/fluent-emoji-flat/compass';
+import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
+import playIcon from '@iconify-icons/fluent/play-24-filled';
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FeatureCard } from '@/components/FeatureCard';
+import { getPicture } from '@/components/pictures';
+import { Button, ProgressBar } from '@/design-system';
+import { isModuleFree } from '@/domain/access';
+import type { NextLesson } from '@/domain/courseProgress';
+import { useActiveEnrollment, useHasPremiumAccess } from '@/hooks/useAccount';
+import { useCourseProgress } from '@/hooks/useCourseProgress';
+import { useLocalization } from '@/hooks/useLocalization';
+import { useOpenDestination } from '@/hooks/useOpenDestination';
+
+import { SectionFallback } from '@/components/SectionFallback';
+
+const LESSON_STEP_COUNT = 6;
+
+function TileButton(props: ComponentProps<typeof Button>): ReactNode {
+  return <Button variant="inverse" size="medium" icon={playIcon} {...props} />;
+}
+
+function NextLessonTile({ module, lesson, stepIndex }: NextLesson): ReactNode {
+  const { t } = useTranslation();
+  const { localizeText } = useLocalization();
+  const openDestination = useOpenDestination();
+  const isFree = isModuleFree(module, useActiveEnrollment().level);
+  const isLocked = !useHasPremiumAccess() && !isFree;
+  const openLabel = stepIndex > 0 ? t('home.lesson.continue') : t('home.lesson.start');
+
+  return (
+    <FeatureCard
+      width="full"
+      fill="brand"
+      label={t('home.lesson.label', { module: localizeText(module.title), order: lesson.order })}
+      title={localizeText(lesson.title)}
+      artwork={getPicture(module.picture)}
+    >
+      {stepIndex > 0 && (
+        <ProgressBar
+          label={t('common.progress')}
+          fraction={stepIndex / LESSON_STEP_COUNT}
+          segmentCount={LESSON_STEP_COUNT}
+          style={{ width: '80%' }}
+        />
+      )}
+      <TileButton
+        icon={isLocked ? lockIcon : playIcon}
+        label={isLocked ? t('home.lesson.unlock') : openLabel}
+        onPress={() =>
+          openDestination({ name: 'Lesson', params: { lessonId: lesson.id } }, { isFree })
+        }
+      />
+    </FeatureCard>
+  );
+}
+
+export function ContinueTile(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { placementDone } = useActiveEnrollment();
+  const progressQuery = useCourseProgress();
+
+  if (!placementDone) {
+    return (
+      <FeatureCard
+        width="full"
+        fill="brand"
+        label={t('home.placement.label')}
+        title={t('home.placement.title')}
+        artwork={compassPicture}
+      >
+        <TileButton
+          label={t('home.placement.start')}
+          onPress={() => navigation.navigate('Placement')}
+        />
+      </FeatureCard>
+    );
+  }
+  if (!progressQuery.data) {
+    return (
+      <SectionFallback title={t('home.lesson.title')} query={progressQuery} skeletonHeight={168} />
+    );
+  }
+  if (progressQuery.data.nextLesson) return <NextLessonTile {...progressQuery.data.nextLesson} />;
+  return (
+    <FeatureCard
+      width="full"
+      fill="mint"
+      label={t('home.finished.label')}
+      title={t('home.finished.title')}
+      artwork="celebrating"
+    >
+      <TileButton
+        label={t('common.tabs.Practice')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Practice' })}
+      />
+    </FeatureCard>
+  );
+}
