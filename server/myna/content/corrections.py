@@ -60,6 +60,15 @@ class ParadigmFile(ContentModel):
                     raise ValueError(f"row={row!r} of {name!r} needs {len(self.rows[row])} cells")
         return self
 
+    @model_validator(mode="after")
+    def validate_words_have_forms(self) -> Self:
+        suffixes = tuple(ending[1:] for ending in self.endings if ending.startswith("-"))
+        for group in self.groups:
+            for word in split_words(group.words):
+                if not (group.forms or word in self.endings or word.endswith(suffixes)):
+                    raise ValueError(f"word={word!r} matches no entry in endings")
+        return self
+
 
 class SpellingFile(ContentModel):
     capitalizes_nouns: bool = False
@@ -68,6 +77,8 @@ class SpellingFile(ContentModel):
     similar_spellings: dict[Text, str]
     shapes: dict[Text, Text]
     accepted_words: WordLines
+    misspellings: dict[Text, Text]
+    """Mistakes that are too frequent, or too far from the word, for the dictionary to find."""
 
 
 class Example(ContentModel):

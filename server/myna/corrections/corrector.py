@@ -1,9 +1,16 @@
 """Corrects a learner's spelling and grammar without a language model."""
 
 import re
+from itertools import pairwise
 from threading import Lock
 
-from myna.content.corrections import ACCENT_REASON_ID, SPELLING_REASON_ID, CorrectionContent
+from myna.content.corrections import (
+    ACCENT_REASON_ID,
+    SPELLING_REASON_ID,
+    CorrectionContent,
+    split_words,
+)
+from myna.corrections.dictionary import Dictionary
 from myna.corrections.edits import (
     CorrectionResult,
     Edit,
@@ -12,10 +19,10 @@ from myna.corrections.edits import (
     apply_edits,
     format_reason,
 )
-from myna.corrections.frequencies import WordFrequencies
 from myna.corrections.grammar import GrammarChecker
 from myna.corrections.lexicon import Lexicon
 from myna.corrections.spelling import SpellChecker, strip_accents
+from myna.corrections.tags import BEFORE_NAME
 from myna.corrections.tokens import Token, Tokenizer, normalize_word
 from myna.languages import TargetLanguage
 
@@ -58,11 +65,11 @@ class _SentenceCorrector:
     def __init__(self, content: CorrectionContent, language: TargetLanguage) -> None:
         language_content = content.languages[language]
         settings = language_content.spelling
-        frequencies = WordFrequencies(language.value)
-        lexicon = Lexicon(language_content, frequencies)
+        dictionary = Dictionary(language, split_words(settings.accepted_words))
+        lexicon = Lexicon(language_content, dictionary)
         self._reasons = content.reasons
         self._tokenizer = Tokenizer(lexicon, capitalizes_nouns=settings.capitalizes_nouns)
-        self._spell_checker = SpellChecker(language, language_content, lexicon, frequencies)
+        self._spell_checker = SpellChecker(language_content, lexicon, dictionary)
         self._grammar_checker = GrammarChecker(
             language_content.rules, content.reasons, lexicon, self._tokenizer
         )
@@ -70,15 +77,22 @@ class _SentenceCorrector:
     def find_edits(self, sentence: str, is_spoken: bool) -> list[Edit]:
         buffer = EditBuffer(sentence)
         if not is_spoken:
-            for token in reversed(self._tokenizer.tokenize_sentence(sentence)):
-                if suggestion := self._spell_checker.suggest_spelling(token):
-                    buffer.apply_edit(self._build_spelling_edit(token, suggestion))
+            for edit in reversed(self._find_spelling_edits(sentence)):
+                buffer.apply_edit(edit)
         self._grammar_checker.apply_rules(buffer, is_spoken=is_spoken)
         # A later rule can undo an earlier edit.
         return [
             edit
             for edit in buffer.edits
             if normalize_word(edit.replacement) != normalize_word(sentence[edit.start : edit.end])
+        ]
+
+    def _find_spelling_edits(self, sentence: str) -> list[Edit]:
+        return [
+            self._build_spelling_edit(token, suggestion)
+            for previous, token in pairwise(self._tokenizer.tokenize_sentence(sentence))
+            if BEFORE_NAME not in previous.analysis.keys
+            and (suggestion := self._spell_checker.suggest_spelling(token))
         ]
 
     def _build_spelling_edit(self, token: Token, suggestion: str) -> Edit:

@@ -63,7 +63,8 @@ class GrammarChecker:
         rule = pattern.rule
         edits: list[Edit] = []
         for match in find_matches(pattern.rewrite.pattern, sentence):
-            if edits and sentence.tokens[match.boundaries[0]].start <= edits[-1].end:
+            # An edit can extend one token to the left, so an adjacent match waits for a later pass.
+            if edits and sentence.tokens[match.boundaries[0] - 1].start < edits[-1].end:
                 continue
             replacement = build_replacement(pattern.rewrite, match, self._lexicon)
             if replacement is None or _matches_exception(pattern, match):

@@ -7,7 +7,7 @@ from collections.abc import Iterator
 from typing import NamedTuple
 
 from myna.content.corrections import LanguageCorrections, split_words
-from myna.corrections.frequencies import WordFrequencies
+from myna.corrections.dictionary import Dictionary
 from myna.corrections.paradigms import Form, generate_forms, parse_tags
 from myna.corrections.tags import ELIDED, GUESSED, REGULARIZED, Tags
 
@@ -24,8 +24,8 @@ class Reading(NamedTuple):
 
 
 class Lexicon:
-    def __init__(self, content: LanguageCorrections, frequencies: WordFrequencies) -> None:
-        self._frequencies = frequencies
+    def __init__(self, content: LanguageCorrections, dictionary: Dictionary) -> None:
+        self._dictionary = dictionary
         self._readings: dict[str, list[Reading]] = {}
         self._lemma_readings: dict[str, Reading] = {}
         self._shapes = {
@@ -54,7 +54,16 @@ class Lexicon:
         return iter(self._readings)
 
     def get_readings(self, word: str) -> list[Reading]:
-        return self._readings.get(word) or self._guess_readings(word)
+        return self._readings.get(word, [])
+
+    def guess_readings(self, word: str) -> list[Reading]:
+        """Return the readings of the longest `*ending` entry that `word` ends with."""
+        if not word.isalpha():
+            return []
+        for index in range(MIN_GUESSED_STEM_LENGTH, len(word)):
+            if readings := self._readings.get(STEM_WILDCARD + word[index:]):
+                return [_insert_stem(reading, word[:index]) for reading in readings]
+        return []
 
     def get_lemma_reading(self, lemma_key: str) -> Reading:
         """A lemma that several files list resolves to the last file, so verbs win over nouns."""
@@ -64,30 +73,28 @@ class Lexicon:
         return [tag for tag, shape in self._shapes.items() if shape.match(word)]
 
     def is_elided(self, word: str) -> bool:
-        return any(ELIDED in reading.form.tags for reading in self._readings.get(word, []))
+        return any(ELIDED in reading.form.tags for reading in self.get_readings(word))
 
     def _add_lemma(self, forms: list[Form], lemma_keys: Tags) -> Reading:
         """Index `forms` and return the reading of the first correct one."""
         paradigm = tuple(form for form in forms if REGULARIZED not in form.tags)
         for form in forms:
             word = form.text.lower()
-            readings = self._readings.get(word, [])
-            # A regularized form can be another, correct word: "seed" is not a past tense of "see".
+            readings = self.get_readings(word)
             if REGULARIZED not in form.tags:
                 readings = [other for other in readings if REGULARIZED not in other.form.tags]
-            elif readings or self._frequencies.is_common(word):
+            elif readings or self._is_other_word(word, paradigm):
                 continue
             self._readings[word] = [*readings, Reading(form, lemma_keys, paradigm)]
         return Reading(paradigm[0], lemma_keys, paradigm)
 
-    def _guess_readings(self, word: str) -> list[Reading]:
-        """Return the readings of the longest `*ending` entry that `word` ends with."""
-        if not word.isalpha():
-            return []
-        for index in range(MIN_GUESSED_STEM_LENGTH, len(word)):
-            if readings := self._readings.get(STEM_WILDCARD + word[index:]):
-                return [_insert_stem(reading, word[:index]) for reading in readings]
-        return []
+    def _is_other_word(self, regularized_word: str, paradigm: tuple[Form, ...]) -> bool:
+        """A regularized form can be a correct word: "seed" is not a past tense of "see"."""
+        if not self._dictionary.get_zipf(regularized_word):
+            return False
+        lemma = self._dictionary.get_lemma(regularized_word)
+        has_other_lemma = lemma is not None and all(form.text != lemma for form in paradigm)
+        return has_other_lemma or self._dictionary.is_common(regularized_word)
 
 
 def _insert_stem(reading: Reading, stem: str) -> Reading:

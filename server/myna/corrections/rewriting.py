@@ -30,13 +30,15 @@ def build_replacement(rewrite: Rewrite, match: Match, lexicon: Lexicon) -> Repla
         return None
 
     # Including a neighbor lets one replacement also repair the spacing and capitalization.
-    if start == end or not words or _has_elision([words[-1], tokens[end - 1].text], lexicon):
-        if WORD in tokens[end].analysis.keys:
-            words.append(_copy_tokens(match, [tokens[end]]))
-            end += 1
-        else:
-            start -= 1
-            words.insert(0, tokens[start].text)
+    needs_neighbor = (
+        start == end or not words or _has_elision([words[-1], tokens[end - 1].text], lexicon)
+    )
+    if needs_neighbor and WORD in tokens[end].analysis.keys:
+        words.append(_copy_tokens(match, [tokens[end]]))
+        end += 1
+    elif needs_neighbor or WORD not in tokens[start].analysis.keys:
+        start -= 1
+        words.insert(0, tokens[start].text)
 
     first, last = tokens[start], tokens[end - 1]
     text = _join_words(words, lexicon)
@@ -65,7 +67,7 @@ def _copy_tokens(match: Match, tokens: list[Token]) -> str:
     first = tokens[0]
     text = match.sentence.text[first.start : tokens[-1].end]
     spellings = [reading.form.text for _, reading in first.analysis.readings]
-    if first.is_initial and not all(map(is_capitalized, spellings)):
+    if first.is_initial and not any(map(is_capitalized, spellings)):
         return text[:1].lower() + text[1:]
     return text
 

@@ -8,19 +8,19 @@ from functools import lru_cache
 
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
-from simplemma.strategies.dictionaries import LOW_MEMORY_DICTIONARY_FACTORY
 
 from myna.content.corrections import LanguageCorrections, Rule, split_words
-from myna.corrections.frequencies import WordFrequencies
+from myna.corrections.dictionary import Dictionary
 from myna.corrections.lexicon import Lexicon
 from myna.corrections.patterns import parse_rewrite
 from myna.corrections.tokens import Token, copy_capitalization, is_capitalized
-from myna.languages import TargetLanguage
 
+MIN_LISTED_ZIPF = 1.0
 MIN_ZIPF_LEAD = 0.7
 # A misspelling is far rarer than its correction, unlike a rare word beside a similar common one.
 MIN_HOMOPHONE_ZIPF_LEAD = 1.3
 MIN_TYPO_ZIPF_LEAD = 2.2
+MIN_SHORTEST_TYPO_ZIPF_LEAD = 3.0
 MIN_WORD_LENGTH = 3
 MIN_TYPO_WORD_LENGTH = 5
 MIN_CAPITALIZED_TYPO_WORD_LENGTH = 7
@@ -29,7 +29,7 @@ MAX_WORD_LENGTH = 30
 SUGGESTION_CACHE_SIZE = 10_000
 
 _COMBINING_MARK = re.compile("[\u0300-\u036f]")
-_REPEATED_LETTER = re.compile(r"(.)\1+")
+_REPEATED_LETTER = re.compile(r"(.)(?=\1)")
 
 
 def strip_accents(word: str) -> str:
@@ -50,25 +50,20 @@ def _list_rule_targets(rules: list[Rule]) -> list[str]:
 class SpellChecker:
     def __init__(
         self,
-        language: TargetLanguage,
         content: LanguageCorrections,
         lexicon: Lexicon,
-        frequencies: WordFrequencies,
+        dictionary: Dictionary,
     ) -> None:
-        self._dictionary = LOW_MEMORY_DICTIONARY_FACTORY.get_dictionary(language.value)
         self._settings = settings = content.spelling
         self._lexicon = lexicon
-        self._frequencies = frequencies
-        self._accepted_words = {
-            *split_words(settings.accepted_words),
-            *_list_rule_targets(content.rules),
-        }
+        self._dictionary = dictionary
+        self._rule_targets = frozenset(_list_rule_targets(content.rules))
         self._attached_suffixes = split_words(settings.attached_suffixes)
         self._words_by_sound: defaultdict[str, list[str]] = defaultdict(list)
         self._words_by_initial: defaultdict[str, list[str]] = defaultdict(list)
         # wordfreq folds "ß" to "ss", so the lexicon's spelling of a word takes precedence.
         spellings = {word.casefold(): word for word in lexicon}
-        for folded_word in frequencies.common_words:
+        for folded_word in dictionary.common_words:
             word = spellings.get(folded_word, folded_word)
             self._words_by_sound[self._get_sound_key(word)].append(word)
             self._words_by_initial[word[0]].append(word)
@@ -76,41 +71,48 @@ class SpellChecker:
 
     def suggest_spelling(self, token: Token) -> str | None:
         word = token.analysis.word
-        if not word.isalpha() or not MIN_WORD_LENGTH <= len(word) <= MAX_WORD_LENGTH:
-            return None
         may_be_name = not token.text.islower()
+        if not word.isalpha() or len(word) > MAX_WORD_LENGTH:
+            return None
         if may_be_name and not (token.is_initial or self._settings.capitalizes_nouns):
             return None
+        listed_spelling = self._settings.misspellings.get(word)
+        if listed_spelling and (not may_be_name or len(word) >= MIN_TYPO_WORD_LENGTH):
+            return copy_capitalization(token.text, listed_spelling)
         suggestion = self._get_suggestion(word, may_be_name)
-        if suggestion is None or (
-            may_be_name and not self._is_common_word(suggestion, token.is_initial)
-        ):
+        if suggestion is None or (may_be_name and not self._can_replace_name(suggestion, token)):
             return None
         return copy_capitalization(token.text, suggestion)
 
     def _find_suggestion(self, word: str, may_be_name: bool) -> str | None:
-        if self._is_known(word):
+        unaccented = strip_accents(word)
+        # An extra accent marks a loanword or a name, as in "résumé".
+        if len(word) < MIN_WORD_LENGTH or self._is_known(word) or self._is_known(unaccented):
             return None
-        zipf = self._frequencies.get_zipf(word)
+        zipf = self._dictionary.get_zipf(word)
         homophones = self._words_by_sound.get(self._get_sound_key(word), [])
-        accented = [other for other in homophones if strip_accents(other) == strip_accents(word)]
+        accented = [other for other in homophones if strip_accents(other) == unaccented]
         if suggestion := self._select_leader(accented, zipf + MIN_ZIPF_LEAD):
             return suggestion
         # A frequent word that the dictionary lacks is a name, a loanword or slang.
-        if self._frequencies.is_common(word):
+        if self._dictionary.is_common(word):
             return None
-        if suggestion := self._select_leader(homophones, zipf + MIN_HOMOPHONE_ZIPF_LEAD):
-            return suggestion
+        homophone = self._select_leader(homophones, zipf + MIN_HOMOPHONE_ZIPF_LEAD)
+        return homophone or self._find_typo_suggestion(word, may_be_name)
+
+    def _find_typo_suggestion(self, word: str, may_be_name: bool) -> str | None:
         min_length = MIN_CAPITALIZED_TYPO_WORD_LENGTH if may_be_name else MIN_TYPO_WORD_LENGTH
         if len(word) < min_length or self._has_attached_suffix(word) or self._is_compound(word):
             return None
+        lead = MIN_TYPO_ZIPF_LEAD if len(word) > min_length else MIN_SHORTEST_TYPO_ZIPF_LEAD
+        min_zipf = max(self._dictionary.get_zipf(word), MIN_LISTED_ZIPF) + lead
         choices = self._words_by_initial.get(word[0], [])
         neighbors = process.extract(word, choices, scorer=OSA.distance, score_cutoff=1, limit=None)
-        return self._select_leader((item[0] for item in neighbors), zipf + MIN_TYPO_ZIPF_LEAD)
+        return self._select_leader((neighbor for neighbor, _, _ in neighbors), min_zipf)
 
     def _select_leader(self, candidates: Iterable[str], min_zipf: float) -> str | None:
         """Return the known candidate that reaches `min_zipf` and clearly leads the others."""
-        get_zipf = self._frequencies.get_zipf
+        get_zipf = self._dictionary.get_zipf
         ranked = sorted(filter(self._is_known, candidates), key=get_zipf, reverse=True)
         if len(ranked) > 1:
             min_zipf = max(min_zipf, get_zipf(ranked[1]) + MIN_ZIPF_LEAD)
@@ -120,22 +122,24 @@ class SpellChecker:
         key = strip_accents(word)
         for spelling, sound in self._settings.similar_spellings.items():
             key = key.replace(spelling, sound)
-        return _REPEATED_LETTER.sub(r"\1", key)
+        return _REPEATED_LETTER.sub("", key)
 
     def _is_known(self, word: str) -> bool:
         return (
             word in self._lexicon
-            or word in self._accepted_words
-            or word in self._dictionary
-            or word.capitalize() in self._dictionary
+            or word in self._rule_targets
+            or self._dictionary.get_lemma(word) is not None
         )
 
-    def _is_common_word(self, word: str, is_initial: bool) -> bool:
-        """Return whether `word` is certain enough to replace a token that may be a name."""
-        readings = self._lexicon.get_readings(word)
-        if is_initial:
-            return any(item.lemma_keys or not is_capitalized(item.form.text) for item in readings)
-        return any(item.lemma_keys for item in readings)
+    def _can_replace_name(self, suggestion: str, token: Token) -> bool:
+        """Only core vocabulary is certain enough to replace a `token` that may be a name."""
+        readings = self._lexicon.get_readings(suggestion) or self._lexicon.guess_readings(
+            suggestion
+        )
+        return any(
+            reading.lemma_keys or (token.is_initial and not is_capitalized(reading.form.text))
+            for reading in readings
+        )
 
     def _has_attached_suffix(self, word: str) -> bool:
         stems = [word.removesuffix(end) for end in self._attached_suffixes if word.endswith(end)]
@@ -144,7 +148,7 @@ class SpellChecker:
     def _is_compound(self, word: str) -> bool:
         split_indexes = range(MIN_COMPOUND_PART_LENGTH, len(word) - MIN_COMPOUND_PART_LENGTH)
         return self._settings.joins_compounds and any(
-            self._frequencies.is_common(word[index:])
+            self._dictionary.is_common(word[index:])
             and self._is_known(word[index:])
             and (self._is_known(word[:index]) or self._has_attached_suffix(word[:index]))
             for index in split_indexes

@@ -1,4 +1,4 @@
-"""Tags that the engine assigns, and the grammatical features that words agree in."""
+"""Tags that the engine reads or assigns, and the grammatical features that words agree in."""
 
 from functools import cache
 
@@ -9,8 +9,9 @@ NAME = "NAME"
 UNKNOWN = "UNKNOWN"
 ELIDED = "ELIDED"
 REGULARIZED = "REGULARIZED"
+BEFORE_NAME = "BEFORE_NAME"
 GUESSED = "GUESSED"
-BUILT_IN_TAGS = frozenset({WORD, NAME, UNKNOWN, ELIDED, REGULARIZED, GUESSED})
+BUILT_IN_TAGS = frozenset({WORD, NAME, UNKNOWN, REGULARIZED, GUESSED})
 
 _VALUES_BY_FEATURE = {
     "verb_form": "INFINITIVE GERUND PARTICIPLE PRESENT PAST IMPERFECT FUTURE CONDITIONAL "

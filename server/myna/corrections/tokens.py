@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from myna.corrections.lexicon import Lexicon, Reading
 from myna.corrections.paradigms import Form
-from myna.corrections.tags import GUESSED, NAME, UNKNOWN, WORD, Tags
+from myna.corrections.tags import NAME, UNKNOWN, WORD, Tags
 
 SENTENCE_START = "^"
 SENTENCE_END = "$"
@@ -84,13 +84,15 @@ class Tokenizer:
 
     def _analyze_word(self, text: str, is_case_significant: bool) -> Analysis:
         word = normalize_word(text)
-        readings = self._lexicon.get_readings(word)
+        readings = self._lexicon.get_readings(word) or self._guess_readings(text, word)
         word_keys = {word, *self._lexicon.get_shape_tags(word)}
         if word[0].isalnum():
             word_keys.add(WORD)
         fallback_tag = UNKNOWN
         if is_case_significant:
-            same_case = [reading for reading in readings if self._has_same_case(reading, text)]
+            same_case = [
+                item for item in readings if is_capitalized(item.form.text) == is_capitalized(text)
+            ]
             if same_case:
                 readings = same_case
             elif is_capitalized(text):
@@ -100,7 +102,7 @@ class Tokenizer:
         keyed = [(item.form.tags.union(item.lemma_keys, word_keys), item) for item in readings]
         return Analysis(word, keyed, frozenset().union(*(keys for keys, _ in keyed)))
 
-    def _has_same_case(self, reading: Reading, text: str) -> bool:
-        if GUESSED in reading.lemma_keys and self._capitalizes_nouns:
-            return True
-        return is_capitalized(reading.form.text) == is_capitalized(text)
+    def _guess_readings(self, text: str, word: str) -> list[Reading]:
+        if not self._capitalizes_nouns:
+            return self._lexicon.guess_readings(word)
+        return self._lexicon.guess_readings(word.capitalize()) if is_capitalized(text) else []
