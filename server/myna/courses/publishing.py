@@ -11,8 +11,8 @@ from myna.courses.models import Lesson, Module, PlacementItemSet
 from myna.courses.steps import list_spoken_lines
 from myna.database import Database
 
-# Base64 MP3 of synthesized speech, with the lessons' JSON included.
-PACK_BYTES_PER_SPOKEN_CHARACTER = 350
+# Base64 MP3 and lesson JSON together, from `python -m benchmarks.content publishing`.
+PACK_BYTES_PER_SPOKEN_CHARACTER = 300
 
 
 async def publish_courses(database: Database, content_directory: Path) -> int:
