@@ -12,7 +12,6 @@ import type {
   SpeechServerMessage,
   StartScoringMessage,
   StartTranscriptionMessage,
-  UtteranceErrorMessage,
 } from './generated';
 import { type ApiSocket, openSocket } from './socket';
 
@@ -23,7 +22,7 @@ export type StartMessage = StartScoringMessage | StartTranscriptionMessage;
 export type PartialResult = PartialScoreMessage | PartialTranscriptMessage;
 export type FinalResult = FinalScoreMessage | FinalTranscriptMessage;
 
-type Outcome = FinalResult | UtteranceErrorMessage | null;
+type Outcome = FinalResult | ApiError | null;
 
 interface Utterance {
   id: string;
@@ -45,10 +44,10 @@ export class SpeechStream {
     });
   }
 
-  disconnect(): void {
-    this.socket?.close();
-    this.socket = null;
-    this.endUtterance(null);
+  /** A pending `finishUtterance` rejects, so that its caller does not upload the audio. */
+  close(): void {
+    this.endUtterance(new ApiError('unknown'));
+    this.disconnect();
   }
 
   startUtterance(message: StartMessage, onPartialResult: Utterance['onPartialResult']): void {
@@ -82,12 +81,18 @@ export class SpeechStream {
     const timeout = setTimeout(() => this.disconnect(), FINAL_RESULT_TIMEOUT_MS);
     const outcome = await new Promise<Outcome>((resolve) => (utterance.onEnd = resolve));
     clearTimeout(timeout);
-    if (outcome?.type === 'error') throw new ApiError(outcome.error.code);
+    if (outcome instanceof ApiError) throw outcome;
     return outcome;
   }
 
   cancelUtterance(): void {
     if (this.utterance) this.socket?.send({ type: 'cancel' });
+    this.endUtterance(null);
+  }
+
+  private disconnect(): void {
+    this.socket?.close();
+    this.socket = null;
     this.endUtterance(null);
   }
 
@@ -105,7 +110,7 @@ export class SpeechStream {
       this.flushChunks(utterance);
       utterance.onPartialResult(message);
     } else {
-      this.endUtterance(message);
+      this.endUtterance(message.type === 'error' ? new ApiError(message.error.code) : message);
     }
   }
 

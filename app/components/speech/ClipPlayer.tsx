@@ -34,7 +34,11 @@ export function ClipPlayer({
   const { formatNumber } = useLocalization();
   const { status, clips, progress, isSlow, togglePlayback, toggleSpeed } = useClipPlayer(options);
   const totalSeconds = getTotalSeconds(clips);
+  // The square root keeps unstressed syllables visible.
+  const levels = sampleLevels(clips, BAR_COUNT).map(Math.sqrt);
   const actionLabel = status === 'playing' ? t('speech.pause') : t('speech.play');
+  // At rest, the model voice's waveform is in full color.
+  const isResting = fill === 'brand' && status === 'idle' && progress === 0;
   const rateLabel = `${formatNumber(SLOW_PLAYBACK_RATE)}×`;
 
   return (
@@ -52,7 +56,7 @@ export function ClipPlayer({
           {label}
         </Text>
       )}
-      <Waveform levels={sampleLevels(clips, BAR_COUNT)} progress={progress} />
+      <Waveform levels={levels} progress={isResting ? 1 : progress} />
       {hasSpeedToggle && (
         <Button
           role="switch"

@@ -33,7 +33,7 @@ export function SpeakButton({
   const playAction = {
     icon: isSlow ? turtleIcon : speakerIcon,
     label: label ?? (isSlow ? t('speech.listenSlowly') : t('speech.listen')),
-    onPress: () => playAudio(source),
+    onPress: () => void playAudio(source),
   };
   const stopAction = { icon: stopIcon, label: t('speech.stop'), onPress: stopAudio };
 

@@ -45,7 +45,7 @@ export function useRecognition({ createStartMessage, onResult }: RecognitionOpti
   // Connecting ahead of the press keeps the handshake out of the first word's latency.
   useEffect(() => {
     stream.connect();
-    return () => stream.disconnect();
+    return () => stream.close();
   }, [stream]);
 
   const reportResult = useEffectEvent(onResult);

@@ -6,8 +6,8 @@ import type { DrillPhrase, SpeechAttemptRead, WordScore } from '@/api/generated'
 import { Sheet, type SheetControlProps } from '@/components/Sheet';
 import { RecorderBar } from '@/components/speech/RecorderBar';
 import { RecordingError } from '@/components/speech/RecordingError';
-import { Badge, Card, Divider, Row, Text } from '@/design-system';
 import { savePracticedWords } from '@/database/practicedWords';
+import { Badge, Card, Divider, Row, Text } from '@/design-system';
 import { getScoreTone, stripOuterPunctuation } from '@/domain/pronunciation';
 import type { AudioSource } from '@/hooks/speech/useClipLoader';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
