@@ -1,0 +1,94 @@
+"""Captures the learner's name, city and a food that they like."""
+
+from itertools import takewhile
+
+from myna.content.dialogues import Detail, Keywords
+from myna.languages import LocalizedText
+from myna.tutor.rules.message import Message
+from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
+from myna.tutor.text.language_detection import load_word_zipfs
+from myna.tutor.text.tokenizer import fold_word
+from myna.tutor.text.utterance import Span, collect_indexes
+
+MAX_PROPER_NOUN_WORD_COUNT = {Detail.NAME: 1, Detail.CITY: 2}
+MAX_PROPER_NOUN_LENGTH = 30
+MAX_BARE_ANSWER_WORD_COUNT = 4
+PLACE_SUBJECT_ID = "place-name"
+
+
+def capture_name_and_city(reply: ReplyBuilder, message: Message) -> list[Detail]:
+    """Acknowledge and remember the details that `message` states, and return them."""
+    intents, lines = reply.content.intents, reply.content.lines
+    captured = []
+    for detail, statement, answer, acknowledgment in (
+        (Detail.NAME, intents.name_statement, intents.name_answer, lines.name_captured),
+        (Detail.CITY, intents.city_statement, intents.city_answer, lines.city_captured),
+    ):
+        if value := _find_proper_noun(reply, message, detail, statement, answer):
+            reply.state.details[detail] = create_untranslated_text(value)
+            reply.add_variant(acknowledgment)
+            captured.append(detail)
+    return captured
+
+
+def find_food(reply: ReplyBuilder, message: Message) -> LocalizedText | None:
+    """Return the first food that `message` names without a negation."""
+    mentions = [
+        (span, food)
+        for food in reply.content.foods
+        for span in message.find_phrase(reply.get_target_text(food))
+        if not message.is_negated(span)
+    ]
+    return min(mentions, key=lambda mention: mention[0].start)[1] if mentions else None
+
+
+def _find_proper_noun(
+    reply: ReplyBuilder, message: Message, detail: Detail, statement: Keywords, answer: Keywords
+) -> str | None:
+    slots = [message.find_keyword_slot(statement)]
+    answer_slot = message.find_keyword_slot(answer)
+    if reply.pending_question and reply.pending_question.asks_for == detail:
+        places = _find_places(reply, message) if detail == Detail.CITY else []
+        slots += [answer_slot, *places, _find_bare_answer(reply, message)]
+    elif detail == Detail.NAME and message.find_keywords(reply.content.intents.greeting):
+        slots.append(answer_slot)
+    for index, slot in enumerate(slots):
+        # After "my name is", even a common noun such as Rose is a name.
+        allows_common_noun = index == 0 and detail == Detail.NAME
+        if slot and (span := _trim_slot(reply, message, slot, detail, allows_common_noun)):
+            text = message.get_original_text(span)
+            if len(text) <= MAX_PROPER_NOUN_LENGTH and not any(map(str.isdigit, text)):
+                return text.title() if text.islower() else text
+    return None
+
+
+def _find_places(reply: ReplyBuilder, message: Message) -> list[Span]:
+    return message.find_mentions(reply.content.subjects[PLACE_SUBJECT_ID])
+
+
+def _find_bare_answer(reply: ReplyBuilder, message: Message) -> Span | None:
+    """Return the start of an answer such as "Anna" or "Leeds, and you?"."""
+    indexes = sorted(message.word_indexes - message.function_word_indexes)
+    if message.word_count > MAX_BARE_ANSWER_WORD_COUNT or indexes not in ([1], [1, 2]):
+        return None
+    word = message.get_original_text(Span(1, 2))
+    is_listed = fold_word(word) in load_word_zipfs(reply.context.target_language)
+    return Span(1, indexes[-1] + 1) if word.istitle() or is_listed else None
+
+
+def _trim_slot(
+    reply: ReplyBuilder, message: Message, slot: Span, detail: Detail, allows_common_noun: bool
+) -> Span | None:
+    """Return the leading words of `slot` that can be a proper noun."""
+    if message.is_negated(slot):
+        return None
+    for place in _find_places(reply, message):
+        if detail == Detail.CITY and place.start == slot.start:
+            return place
+    common_indexes = message.function_word_indexes | collect_indexes(message.negations)
+    if not allows_common_noun:
+        for subject in reply.content.subjects.values():
+            common_indexes |= collect_indexes(message.find_mentions(subject))
+    indexes = list(takewhile(lambda index: index not in common_indexes, slot.indexes))
+    word_count = min(len(indexes), MAX_PROPER_NOUN_WORD_COUNT[detail])
+    return Span(slot.start, slot.start + word_count) if word_count else None

@@ -1,0 +1,95 @@
+"""Answers questions about words and grammar, asked in the target or the interface language."""
+
+from myna.content.fields import strip_emphasis
+from myna.content.lessons import GrammarNote
+from myna.languages import InterfaceLanguage
+from myna.tutor.interface import TutorRequest
+from myna.tutor.reference.course_reference import convert_example
+from myna.tutor.reference.phrase_index import PhraseEntry, PhraseMatches
+from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
+from myna.tutor.text.tokenizer import Tokenizer
+from myna.tutor.text.utterance import Span, Utterance, collect_indexes
+
+
+def extract_query(text: str, tokenizer: Tokenizer, request_keywords: str) -> str | None:
+    """Return "dog" for "How do you say dog in Spanish?"."""
+    utterance = Utterance(text, tokenizer)
+    slot = utterance.find_slot(request_keywords)
+    if slot is None:
+        return None
+    fillers = utterance.find_spans(tokenizer.settings.lookup_fillers)
+    indexes = set(slot.indexes) - collect_indexes(fillers)
+    return utterance.get_original_text(Span(min(indexes), max(indexes) + 1)) if indexes else None
+
+
+def answer_lookup(
+    reply: ReplyBuilder, request: TutorRequest, tokenizers: dict[str, Tokenizer]
+) -> bool:
+    """Return whether the message was a lookup request."""
+    target = InterfaceLanguage(reply.context.target_language)
+    interface = reply.context.interface_language
+    reference = request.reference
+    for language in dict.fromkeys([target, interface]):
+        tokenizer = tokenizers[language]
+        settings = tokenizer.settings
+        if query := extract_query(request.text, tokenizer, settings.translation_requests):
+            _add_translation(reply, reference.search_phrases(query, [interface, target]))
+        elif query := extract_query(request.text, tokenizer, settings.grammar_requests):
+            _add_grammar_note(reply, reference.find_grammar_note(query, language))
+        elif query := extract_query(request.text, tokenizer, settings.meaning_requests):
+            matches = reference.search_phrases(query, [target, interface])
+            if not matches.is_match and (note := reference.find_grammar_note(query, language)):
+                _add_grammar_note(reply, note)
+            else:
+                _add_meaning(reply, matches)
+        if query:
+            return True
+    return False
+
+
+def help_with_other_language(reply: ReplyBuilder, request: TutorRequest) -> None:
+    lines = reply.content.lines
+    matches = request.reference.search_phrases(request.text, [reply.context.interface_language])
+    reply.add_note_variant(lines.other_language_note)
+    if matches.is_match:
+        _add_translation(reply, matches)
+    else:
+        reply.add_variant(lines.other_language)
+    if question := reply.pending_question:
+        reply.add_note_variant(lines.question_meaning_note, reply.fill_details(question.text))
+
+
+def _add_translation(reply: ReplyBuilder, matches: PhraseMatches) -> None:
+    if matches.is_match:
+        phrase = create_untranslated_text(matches.entries[0].text.rstrip("."))
+        reply.add_variant(reply.content.lines.phrase_found, phrase)
+    _add_meaning(reply, matches)
+
+
+def _add_meaning(reply: ReplyBuilder, matches: PhraseMatches) -> None:
+    lines = reply.content.lines
+    if matches.is_match:
+        reply.add_variant(lines.meaning_found, matches.entries[0].example)
+    else:
+        reply.add_variant(lines.phrase_missing)
+        if matches.entries:
+            reply.add_note_variant(lines.nearest_phrases_note)
+    for entry in matches.entries:
+        _add_entry_note(reply, entry)
+
+
+def _add_entry_note(reply: ReplyBuilder, entry: PhraseEntry) -> None:
+    reply.add_note(f"**{entry.text}** — {entry.meaning[reply.context.interface_language]}")
+
+
+def _add_grammar_note(reply: ReplyBuilder, note: GrammarNote | None) -> None:
+    if note is None:
+        reply.add_variant(reply.content.lines.grammar_missing)
+        return
+    example = convert_example(note.examples[0], InterfaceLanguage(reply.context.target_language))
+    reply.add_variant(reply.content.lines.grammar_found, example)
+    # From B2, lessons explain in the target language only.
+    language = reply.context.interface_language
+    heading = note.heading.get(language) or reply.get_target_text(note.heading)
+    reply.add_note(f"**{strip_emphasis(heading)}**")
+    reply.add_note(note.explanation.get(language) or reply.get_target_text(note.explanation))
