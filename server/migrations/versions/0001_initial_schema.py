@@ -200,6 +200,15 @@ def upgrade() -> None:
     )
     op.create_index("ix_cards_version", "cards", ["user_id", "version"], unique=False)
     op.create_table(
+        "daily_usages",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("timezone", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("tutor_messages", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id"),
+    )
+    op.create_table(
         "enrollments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
@@ -420,6 +429,23 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "chat_threads",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("enrollment_id", sa.Uuid(), nullable=False),
+        sa.Column("scenario_id", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("state", postgresql.JSONB(), nullable=False),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["enrollment_id"], ["enrollments.id"], ondelete="CASCADE"),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("id"),
+    )
+    op.create_index(
+        op.f("ix_chat_threads_enrollment_id"), "chat_threads", ["enrollment_id"], unique=False
+    )
+    op.create_index(op.f("ix_chat_threads_user_id"), "chat_threads", ["user_id"], unique=False)
+    op.create_table(
         "mock_stages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("attempt_id", sa.Uuid(), nullable=False),
@@ -477,12 +503,36 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
         sa.UniqueConstraint("enrollment_id"),
     )
+    op.create_table(
+        "chat_messages",
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("user", "tutor", name="chatrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("text", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
+        sa.Column("translation", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("note", sqlmodel.sql.sqltypes.AutoString(), nullable=True),
+        sa.Column("correction", postgresql.JSONB(), nullable=True),
+        sa.Column("suggestions", postgresql.JSONB(), nullable=False),
+        sa.Column("created_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["thread_id"], ["chat_threads.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("thread_id", "id"),
+        sa.UniqueConstraint("thread_id", "position"),
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("chat_messages")
     op.drop_table("placement_attempts")
     op.drop_index(op.f("ix_mock_stages_attempt_id"), table_name="mock_stages")
     op.drop_table("mock_stages")
+    op.drop_index(op.f("ix_chat_threads_user_id"), table_name="chat_threads")
+    op.drop_index(op.f("ix_chat_threads_enrollment_id"), table_name="chat_threads")
+    op.drop_table("chat_threads")
     op.drop_table("sync_counters")
     op.drop_index("ix_speech_attempts_recent", table_name="speech_attempts")
     op.drop_table("speech_attempts")
@@ -502,6 +552,7 @@ def downgrade() -> None:
         "ix_enrollments_active", table_name="enrollments", postgresql_where=sa.text("active")
     )
     op.drop_table("enrollments")
+    op.drop_table("daily_usages")
     op.drop_index("ix_cards_version", table_name="cards")
     op.drop_table("cards")
     op.drop_index("ix_activities_version", table_name="activities")
