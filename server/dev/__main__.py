@@ -4,6 +4,7 @@ import asyncio
 import multiprocessing
 import signal
 import sys
+import threading
 from contextlib import suppress
 
 import typer
@@ -24,6 +25,7 @@ from myna.courses.publishing import publish_courses
 from myna.migrations import migrate_database
 from myna.resources import open_resources
 from myna.settings import Settings
+from myna.tutor.library import warm_up_tutor
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 
@@ -57,7 +59,9 @@ def prepare_environment() -> None:
 @cli.command("api")
 def start_api(host: str = "0.0.0.0", port: int = 8000) -> None:
     """Serve the API. The default host lets a phone on the same network connect."""
-    _run_api(load_dev_settings(), host, port)
+    settings = load_dev_settings()
+    threading.Thread(target=warm_up_tutor, args=[settings.content_directory], daemon=True).start()
+    _run_api(settings, host, port)
 
 
 @cli.command("worker")

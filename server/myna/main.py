@@ -12,6 +12,7 @@ from myna.billing.verifier import NoStoreVerifier
 from myna.request_logging import RequestLoggingMiddleware, configure_logging
 from myna.settings import Settings
 from myna.speech.recognition.vosk_recognizer import VoskRecognizer
+from myna.tutor.library import warm_up_tutor
 
 
 def create_production_app() -> FastAPI:
@@ -26,6 +27,7 @@ def create_production_app() -> FastAPI:
         recognizer=recognizer,
     )
     recognizer.preload_models()
+    warm_up_tutor(settings.content_directory)
     app = create_app(settings, adapters)
     app.add_middleware(RequestLoggingMiddleware)
     return app
