@@ -28,7 +28,7 @@ export function MascotHero({ pose, headwear, children }: MascotHeroProps): React
       )}
       <Halo
         diameter={size * 1.4}
-        style={{ marginBottom: -size * COVERED_FRACTION, marginTop: -spacing.xxl }}
+        style={{ marginBottom: -size * COVERED_FRACTION, marginTop: -spacing.md }}
       >
         <Mascot pose={pose} size={size} />
         {headwear && (
