@@ -17,11 +17,13 @@ import {
   useTheme,
 } from '@/design-system';
 import { getScoreTone } from '@/domain/pronunciation';
+import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 
 const MAX_LARGE_TEXT_LENGTH = 48;
 
-function isLongText(words: { word: string }[]): boolean {
-  return words.map(({ word }) => word).join(' ').length > MAX_LARGE_TEXT_LENGTH;
+function useIsCompact(words: { word: string }[]): boolean {
+  const textLength = words.map(({ word }) => word).join(' ').length;
+  return useIsShortWindow() || textLength > MAX_LARGE_TEXT_LENGTH;
 }
 
 interface WordTextProps extends TextProps {
@@ -39,7 +41,7 @@ function WordText({ fill, ...props }: WordTextProps): ReactNode {
 
 /** A sentence whose words light up as they are spoken. */
 export function LiveWords({ words }: { words: PartialWord[] }): ReactNode {
-  const variant = isLongText(words) ? 'section' : 'title';
+  const variant = useIsCompact(words) ? 'section' : 'title';
   return (
     <Row accessible wrap justify="center" style={styles.liveWords}>
       {words.map(({ word, isSpoken }, index) => (
@@ -97,7 +99,7 @@ interface WordScoresProps {
 }
 
 export function WordScores({ wordScores, onWordPress }: WordScoresProps): ReactNode {
-  const variant = isLongText(wordScores) ? 'cardTitle' : 'section';
+  const variant = useIsCompact(wordScores) ? 'cardTitle' : 'section';
   return (
     <Row wrap justify="center" align="flex-start" testID="word-scores" style={styles.scoredWords}>
       {wordScores.map((wordScore, index) => (

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { DrillPhrase, PartialWord } from '@/api/generated';
 import { Mascot } from '@/components/Mascot';
@@ -17,10 +17,9 @@ import {
   Text,
   ThemeProvider,
 } from '@/design-system';
+import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 
 import { PhraseTranslation } from './PhraseTranslation';
-
-const MIN_TALL_WINDOW_HEIGHT = 760;
 
 interface PhrasePromptProps {
   phrase: DrillPhrase;
@@ -30,7 +29,7 @@ interface PhrasePromptProps {
 
 export function PhrasePrompt({ phrase, words, isListening }: PhrasePromptProps): ReactNode {
   const { t } = useTranslation();
-  const mascotSize = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT ? 200 : 110;
+  const mascotSize = useIsShortWindow() ? 120 : 200;
   const { text } = phrase;
 
   return (

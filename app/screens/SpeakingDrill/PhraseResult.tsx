@@ -7,6 +7,7 @@ import { ClipPlayer } from '@/components/speech/ClipPlayer';
 import { ScoreSummary } from '@/components/speech/ScoreSummary';
 import { WordScores } from '@/components/speech/WordScores';
 import { Card, Column, Divider, spacing } from '@/design-system';
+import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 
 import { PhraseTranslation } from './PhraseTranslation';
 import { WeakestWordTip } from './WeakestWordTip';
@@ -19,6 +20,7 @@ interface PhraseResultProps {
 
 export function PhraseResult({ phrase, attempt }: PhraseResultProps): ReactNode {
   const { t } = useTranslation();
+  const isShortWindow = useIsShortWindow();
   // The word outlasts `isHelpOpen`, so that the sheet keeps its content while it slides out.
   const [selectedWord, setSelectedWord] = useState<WordScore>();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
@@ -30,7 +32,7 @@ export function PhraseResult({ phrase, attempt }: PhraseResultProps): ReactNode 
 
   return (
     <>
-      <ScoreSummary attempt={attempt} />
+      <ScoreSummary attempt={attempt} isCompact={isShortWindow} />
       <Card gap="sm" style={styles.growing}>
         <Column gap="xs" justify="center" style={styles.growing}>
           <WordScores wordScores={attempt.wordScores} onWordPress={openWordHelp} />
