@@ -8,6 +8,9 @@ from arq import Worker, cron
 
 from myna.auth.codes import delete_expired_codes
 from myna.courses.packs import enqueue_pending_packs, prerender_pack
+from myna.exams.audio import prerender_exam_audio
+from myna.exams.jobs import process_due_exam_attempts, score_exam_attempt
+from myna.exams.recordings import analyze_exam_recording
 from myna.media.jobs import delete_old_recordings
 from myna.resources import Resources, open_resources
 from myna.settings import Settings
@@ -15,10 +18,14 @@ from myna.speech.recognition.recognizer import Recognizer
 from myna.users.deletion import enqueue_pending_purges, purge_account
 
 JOB_FUNCTIONS: list[Any] = [
+    analyze_exam_recording,
+    prerender_exam_audio,
     prerender_pack,
     purge_account,
+    score_exam_attempt,
 ]
 CRON_JOBS = [
+    cron(process_due_exam_attempts, second=set(range(0, 60, 10)), run_at_startup=True),
     cron(enqueue_pending_purges, run_at_startup=True),
     cron(enqueue_pending_packs, run_at_startup=True),
     cron(delete_expired_codes, minute=0),
