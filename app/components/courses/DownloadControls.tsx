@@ -1,8 +1,8 @@
+import downloadedIcon from '@iconify-icons/fluent/arrow-circle-down-24-filled';
 import retryIcon from '@iconify-icons/fluent/arrow-counterclockwise-24-filled';
 import downloadIcon from '@iconify-icons/fluent/arrow-download-24-filled';
 import updateIcon from '@iconify-icons/fluent/arrow-sync-24-filled';
 import clockIcon from '@iconify-icons/fluent/clock-24-filled';
-import downloadedIcon from '@iconify-icons/fluent/arrow-circle-down-24-filled';
 import stopIcon from '@iconify-icons/fluent/stop-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

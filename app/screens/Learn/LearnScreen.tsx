@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Level } from '@/api/generated';
-import { PlacementPrompt } from '@/components/courses/PlacementPrompt';
 import { CourseSwitcher } from '@/components/CourseSwitcher';
 import { TitleHeader } from '@/components/Headers';
 import { QueryFallback } from '@/components/QueryStates';
@@ -12,6 +11,7 @@ import { useCourseProgress } from '@/hooks/useCourseProgress';
 
 import { LevelPicker } from './LevelPicker';
 import { ModuleList } from './ModuleList';
+import { PlacementPrompt } from './PlacementPrompt';
 import { UpdatePrompt } from './UpdatePrompt';
 
 function CourseMap({ initialLevel }: { initialLevel: Level }): ReactNode {

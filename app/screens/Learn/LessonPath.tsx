@@ -125,8 +125,8 @@ const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
   path: { rowGap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   cell: { width: '33.3%' },
-  lesson: { alignItems: 'center', gap: 6, paddingHorizontal: 2 },
-  title: { alignSelf: 'stretch', fontSize: 13, lineHeight: 18 },
+  lesson: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xxs },
+  title: { maxWidth: '100%', fontSize: 13, lineHeight: 18 },
   ring: {
     ...centered,
     width: RING_SIZE,

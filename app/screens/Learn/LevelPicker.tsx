@@ -29,7 +29,7 @@ export function LevelPicker({ progress, value, onChange }: LevelPickerProps): Re
   function getLevelStatus(level: Level): keyof typeof STATUS_STYLES {
     if (getLevelCompletion(progress, level).fraction === 1) return 'finished';
     const modules = progress.modules.filter((module) => module.level === level);
-    return modules.some(isModuleOpen) ? 'open' : 'locked';
+    return modules.length === 0 || modules.some(isModuleOpen) ? 'open' : 'locked';
   }
 
   return (

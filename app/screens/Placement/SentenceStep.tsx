@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { PlacementSentenceRead } from '@/api/generated';
 import { MascotHero } from '@/components/MascotHero';
-import { PromptText } from '@/components/questions/QuestionPrompt';
 import { RecorderBar } from '@/components/speech/RecorderBar';
 import { RecordingError } from '@/components/speech/RecordingError';
-import { Button, Column, Entrance, HeroPage, Row, spacing, Text } from '@/design-system';
+import { Button, Card, Column, Entrance, HeroPage, Row, spacing, Text } from '@/design-system';
+import { bindPunctuation } from '@/domain/punctuation';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
 
@@ -81,7 +81,11 @@ export function SentenceStep({ sentence, header, actions }: SentenceStepProps): 
             {t('placement.readAloud')}
           </Text>
         </Column>
-        <PromptText>{text}</PromptText>
+        <Card style={{ paddingVertical: spacing.xl }}>
+          <Text role="heading" variant="section" align="center">
+            {bindPunctuation(text)}
+          </Text>
+        </Card>
       </Entrance>
       <RecordingError error={error} onResend={resendRecording} />
     </HeroPage>

@@ -15,7 +15,7 @@ def answer_items(bank, is_known):
     return responses
 
 
-@pytest.mark.parametrize("model_name", ["typical", "careless", "partial_knowledge"])
+@pytest.mark.parametrize("model_name", ["typical", "eliminates_one_option", "partial_knowledge"])
 def test_learners_who_slip_and_guess_get_their_level(bank, model_name):
     accuracy = measure_accuracy(bank, LEARNER_MODELS[model_name], learners_per_level=60)
 

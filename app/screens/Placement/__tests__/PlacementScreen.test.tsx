@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { PlacementAttemptRead } from '@/api/generated';
 import { useAccountStore } from '@/stores/account';
 import { apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { buildEnrollment } from '@testing/builders';
 import { buildModule } from '@testing/downloads';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import { buildSpeechAttempt, completeScoring, createFakeMicrophone } from '@testing/speech';
 
@@ -33,10 +34,6 @@ const finishedAttempt = buildAttempt({
   pronunciationScore: null,
   startModule: buildModule({ level: 'B2' }),
 });
-
-async function pressTexts(...texts: string[]) {
-  for (const text of texts) await userEvent.press(await screen.findByText(text));
-}
 
 beforeEach(() => {
   apiMock.onPost(ATTEMPTS_PATH).reply(200, questionAttempt);
