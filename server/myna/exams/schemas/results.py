@@ -73,17 +73,17 @@ class ExamNextStep(Schema):
 
 
 class ExamResult(Schema):
-    total: float | None
+    total: float | None = None
     """The rounded mean of the sections that have a band. Null when none has."""
     max_band: int
     """9 in IELTS and 6 in TOEFL."""
-    level: Level | None
+    level: Level | None = None
     """The CEFR level of `total`. Null below IELTS band 4, which is below B1."""
-    comparable_total: int | None
+    comparable_total: int | None = None
     """The 0-120 equivalent of a TOEFL total over all four sections."""
     section_scores: list[ExamSectionScore]
     """Leaves out sections that were never started."""
-    next_step: ExamNextStep | None
+    next_step: ExamNextStep | None = None
     """Null when no mark was lost or nothing was scored."""
 
 

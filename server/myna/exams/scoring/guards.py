@@ -1,0 +1,85 @@
+"""Detects answers that the scoring models were not fitted for and would overrate."""
+
+from collections.abc import Iterator, Sequence
+from statistics import mean
+
+from myna.exams.schemas.results import ExamAnswerFlag
+from myna.exams.scoring.relevance import Topic, measure_coverage, measure_similarity
+from myna.exams.scoring.text import is_known_word, split_words
+from myna.exams.scoring.word_order import CLASS_INDEXES_BY_WORD, measure_word_order
+from myna.exams.scoring.writing_model import load_writing_model
+
+COPIED_PHRASE_LENGTH = 6
+REPEATED_PHRASE_LENGTH = 10
+MAX_COPIED_RATIO = 0.6
+MAX_REPEATED_RATIO = 0.45
+MAX_TOO_SHORT_WORD_COUNT = 20
+MIN_FUNCTION_WORD_RATIO = 0.2
+MIN_KNOWN_WORD_RATIO = 0.85
+MIN_WORD_ORDER = -0.05
+MIN_SIMILARITY = 0.05
+# An answer that misses half of the key points needs more similarity to count as on topic.
+MIN_INCOMPLETE_SIMILARITY = 0.13
+MIN_COVERAGE = 0.6
+
+
+def _list_phrases(words: Sequence[str], length: int) -> Iterator[tuple[str, ...]]:
+    return zip(*(words[offset:] for offset in range(length)), strict=False)
+
+
+def _find_copied_indexes(words: Sequence[str], task_text: str) -> set[int]:
+    task_phrases = set(_list_phrases(split_words(task_text), COPIED_PHRASE_LENGTH))
+    return {
+        index
+        for start, phrase in enumerate(_list_phrases(words, COPIED_PHRASE_LENGTH))
+        if phrase in task_phrases
+        for index in range(start, start + COPIED_PHRASE_LENGTH)
+    }
+
+
+def _find_repeated_indexes(words: Sequence[str]) -> set[int]:
+    indexes: set[int] = set()
+    earlier_phrases = set()
+    for start, phrase in enumerate(_list_phrases(words, REPEATED_PHRASE_LENGTH)):
+        if phrase in earlier_phrases:
+            indexes.update(range(start, start + REPEATED_PHRASE_LENGTH))
+        earlier_phrases.add(phrase)
+    return indexes
+
+
+def count_original_words(text: str, task_text: str) -> int:
+    words = split_words(text)
+    return len(words) - len(_find_copied_indexes(words, task_text) | _find_repeated_indexes(words))
+
+
+def find_originality_flag(words: Sequence[str], task_text: str) -> ExamAnswerFlag | None:
+    if len(_find_copied_indexes(words, task_text)) > MAX_COPIED_RATIO * len(words):
+        return ExamAnswerFlag.COPIED
+    if len(_find_repeated_indexes(words)) > MAX_REPEATED_RATIO * len(words):
+        return ExamAnswerFlag.REPEATED
+    return None
+
+
+def _is_off_topic(text: str, topic: Topic) -> bool:
+    is_incomplete = measure_coverage(text, topic.key_points) < MIN_COVERAGE
+    min_similarity = MIN_INCOMPLETE_SIMILARITY if is_incomplete else MIN_SIMILARITY
+    return measure_similarity(text, topic) < min_similarity
+
+
+def find_essay_flag(text: str, topic: Topic) -> ExamAnswerFlag | None:
+    words = split_words(text)
+    if not words:
+        return ExamAnswerFlag.BLANK
+    has_function_words = (
+        mean(word in CLASS_INDEXES_BY_WORD for word in words) >= MIN_FUNCTION_WORD_RATIO
+    )
+    if not has_function_words and mean(map(is_known_word, words)) < MIN_KNOWN_WORD_RATIO:
+        return ExamAnswerFlag.NOT_ENGLISH
+    if flag := find_originality_flag(words, topic.task_text):
+        return flag
+    if count_original_words(text, topic.task_text) <= MAX_TOO_SHORT_WORD_COUNT:
+        return ExamAnswerFlag.TOO_SHORT
+    word_order = measure_word_order(text, load_writing_model().bigram_weights)
+    if not has_function_words or word_order < MIN_WORD_ORDER:
+        return ExamAnswerFlag.INCOHERENT
+    return ExamAnswerFlag.OFF_TOPIC if _is_off_topic(text, topic) else None

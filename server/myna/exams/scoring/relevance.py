@@ -1,0 +1,49 @@
+"""Measures how closely an answer's vocabulary follows the topic of its task."""
+
+import math
+from collections import Counter
+from collections.abc import Sequence
+from dataclasses import dataclass
+from statistics import mean
+
+from myna.exams.scoring.text import get_lemma, get_zipf, is_known_word, split_words
+from myna.exams.scoring.word_order import CLASS_INDEXES_BY_WORD
+
+# A word this frequent says nothing about the topic, and each step below it says more.
+GENERAL_WORD_ZIPF = 6.3
+MAX_WORD_WEIGHT = 2.0
+
+
+@dataclass(frozen=True)
+class Topic:
+    task_text: str
+    """Everything that the candidate sees."""
+    key_points: Sequence[str]
+    sample_answer: str
+
+
+def count_content_lemmas(text: str) -> Counter[str]:
+    words = (word for word in split_words(text) if word not in CLASS_INDEXES_BY_WORD)
+    return Counter(get_lemma(word) for word in words if is_known_word(word))
+
+
+def _weigh_lemmas(text: str) -> dict[str, float]:
+    """Return a unit TF-IDF vector, with general word frequency in place of document frequency."""
+    weights = {
+        lemma: count * min(GENERAL_WORD_ZIPF - zipf, MAX_WORD_WEIGHT)
+        for lemma, count in count_content_lemmas(text).items()
+        if (zipf := get_zipf(lemma)) < GENERAL_WORD_ZIPF
+    }
+    norm = math.hypot(*weights.values())
+    return {lemma: weight / norm for lemma, weight in weights.items()}
+
+
+def measure_similarity(text: str, topic: Topic) -> float:
+    expected = _weigh_lemmas(" ".join([topic.task_text, *topic.key_points, topic.sample_answer]))
+    return sum(weight * expected.get(lemma, 0) for lemma, weight in _weigh_lemmas(text).items())
+
+
+def measure_coverage(text: str, key_points: Sequence[str]) -> float:
+    """Return the share of `key_points` of which `text` uses at least one word."""
+    lemmas = count_content_lemmas(text)
+    return mean(bool(lemmas & count_content_lemmas(key_point)) for key_point in key_points)
