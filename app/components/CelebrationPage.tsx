@@ -32,7 +32,7 @@ export function CelebrationPage({
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text weight="semibold" align="center">
+          <Text weight="semibold" align="center" style={styles.subtitle}>
             {subtitle}
           </Text>
         )}
@@ -52,5 +52,6 @@ export function CelebrationPage({
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, paddingBottom: spacing.xs },
+  subtitle: { paddingHorizontal: spacing.xxl },
   titles: { zIndex: 1, gap: spacing.xxs, paddingHorizontal: spacing.md },
 });

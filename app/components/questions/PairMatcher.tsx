@@ -7,7 +7,6 @@ import {
   Badge,
   Column,
   fills,
-  getDecorativeFill,
   getTint,
   OptionCard,
   type OptionState,
@@ -17,6 +16,10 @@ import {
 } from '@/design-system';
 import { bindPunctuation } from '@/domain/punctuation';
 import { includesPair, type Pair } from '@/domain/questions';
+
+const PAIR_FILLS = ['violet', 'lemon', 'pink', 'brand'] as const;
+/** A longer word fits half of a small screen only in smaller type. */
+const MAX_BODY_WORD_LENGTH = 12;
 
 /** An index into a `Pair`. */
 type Side = 0 | 1;
@@ -40,6 +43,9 @@ export function PairMatcher({
 }: PairMatcherProps): ReactNode {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<{ side: Side; option: string } | null>(null);
+  const hasLongWord = [...leftOptions, ...rightOptions]
+    .flatMap((option) => option.split(' '))
+    .some((word) => word.length > MAX_BODY_WORD_LENGTH);
 
   const findPair = (side: Side, option: string): Pair | undefined =>
     value.find((pair) => pair[side] === option);
@@ -68,7 +74,7 @@ export function PairMatcher({
   function renderOption(side: Side, option: string): ReactNode {
     const pair = findPair(side, option);
     const pairIndex = pair ? leftOptions.indexOf(pair[0]) : 0;
-    const fill = getDecorativeFill(pairIndex);
+    const fill = PAIR_FILLS[pairIndex] ?? 'mint';
     return (
       <OptionCard
         role="checkbox"
@@ -81,7 +87,7 @@ export function PairMatcher({
           pair && !correctPairs && { backgroundColor: getTint(fill), borderColor: fills[fill] },
         ]}
       >
-        <Text variant="bodySmall" weight="semibold" align="center">
+        <Text variant={hasLongWord ? 'bodySmall' : 'body'} weight="semibold" align="center">
           {bindPunctuation(option)}
         </Text>
         {pair && <Badge label={String(pairIndex + 1)} fill={fill} style={styles.pairNumber} />}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { GapQuestion, TargetLanguage } from '@/api/generated';
 import { Badge, Card, Column, type TextProps } from '@/design-system';
 import type { Answer, Question } from '@/domain/questions';
+import { checkTypedAnswer } from '@/domain/typedAnswers';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { GapSentence } from './GapSentence';
@@ -35,19 +36,23 @@ interface PromptProps<QuestionType> {
   isChecked: boolean;
 }
 
-function getEnteredText(answer: Answer | null): string | null {
+function getEnteredText(answer: Answer | null): string {
   if (answer?.kind === 'option') return answer.option;
-  return answer?.kind === 'text' ? answer.text.trim() : null;
+  return answer?.kind === 'text' ? answer.text.trim() : '';
 }
 
 function GapPrompt({ question, answer, isChecked }: PromptProps<GapQuestion>): ReactNode {
   const translation = useLocalization().findTranslation(question.translation);
+  const enteredText = getEnteredText(answer);
+  const enteredAlternative = question.alternatives.find(
+    (alternative) => checkTypedAnswer(enteredText, [alternative]) === 'correct',
+  );
   return (
     <Column gap="xs" align="flex-start">
       <GapSentence
         text={question.text}
         variant={getPromptVariant(question.text)}
-        value={isChecked ? question.answer : getEnteredText(answer)}
+        value={isChecked ? (enteredAlternative ?? question.answer) : enteredText}
         valueColor={isChecked ? 'success' : 'brand'}
       />
       {translation !== undefined && (

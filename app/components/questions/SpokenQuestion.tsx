@@ -1,10 +1,11 @@
 import microphoneOffIcon from '@iconify-icons/fluent/mic-off-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { SpeakQuestion, TargetLanguage, WordScore } from '@/api/generated';
 import { savePracticedWords } from '@/database/practicedWords';
-import { Button, Card, Column, Row } from '@/design-system';
+import { Button, Card, Column, Halo, Row, spacing } from '@/design-system';
 import type { Answer } from '@/domain/questions';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
 import { useLocalMutation } from '@/hooks/useDatabase';
@@ -13,6 +14,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { type QuestionLayout, QuestionPage } from './QuestionPage';
 import { PromptText } from './QuestionPrompt';
 import { EmphasizedText } from '../EmphasizedText';
+import { Mascot } from '../Mascot';
 import { RecorderBar } from '../speech/RecorderBar';
 import { RecordingError } from '../speech/RecordingError';
 import { SpeakButton } from '../speech/SpeakButton';
@@ -35,6 +37,7 @@ export function SpokenQuestion({
 }: SpokenQuestionProps): ReactNode {
   const { t } = useTranslation();
   const translation = useLocalization().findTranslation(question.translation);
+  const mascotSize = useWindowDimensions().height / 5;
   const wordScoresMutation = useLocalMutation((connection, wordScores: WordScore[]) =>
     savePracticedWords(connection, targetLang, wordScores),
   );
@@ -60,7 +63,7 @@ export function SpokenQuestion({
     </>
   );
   return (
-    <QuestionPage layout={layout} instruction={t('questions.sayAloud')} footer={footer}>
+    <QuestionPage layout={layout} instruction={t('speech.practiceTitle')} footer={footer}>
       <Row gap="sm">
         <Column flex={1} gap="xs">
           <PromptText>{question.answer}</PromptText>
@@ -81,6 +84,11 @@ export function SpokenQuestion({
         </Card>
       )}
       <RecordingError error={error} onResend={resendRecording} />
+      {!attempt && (
+        <Halo diameter={mascotSize * 1.2} style={{ marginVertical: spacing.xl }}>
+          <Mascot pose="listening" size={mascotSize} />
+        </Halo>
+      )}
     </QuestionPage>
   );
 }

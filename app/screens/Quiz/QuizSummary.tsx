@@ -1,10 +1,11 @@
+import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CelebrationPage } from '@/components/CelebrationPage';
 import { DailyGoalRow } from '@/components/DailyGoalRow';
-import { SummaryStats } from '@/components/StatTiles';
+import { StatTile } from '@/components/StatTiles';
 import { Button, ListGroup, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import type { QuizScore } from '@/domain/questionQueue';
@@ -14,6 +15,7 @@ interface QuizSummaryProps {
   onRestart: () => void;
 }
 
+/** Shows no streak, because a quiz does not count for it. */
 export function QuizSummary({ score, onRestart }: QuizSummaryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,10 +32,15 @@ export function QuizSummary({ score, onRestart }: QuizSummaryProps): ReactNode {
       subtitle={isPerfect ? t('practice.quiz.perfect') : t('practice.quiz.encouragement')}
       footer={footer}
     >
-      <SummaryStats
-        xp={BASE_XP.quiz}
-        score={{ value: t('questions.score', { ...score }), label: t('questions.scoreLabel') }}
-      />
+      <Row gap="xs" align="stretch">
+        <StatTile
+          picture={voltagePicture}
+          value={BASE_XP.quiz}
+          prefix="+"
+          label={t('progress.xpEarned')}
+        />
+        <StatTile value={t('questions.score', { ...score })} label={t('questions.scoreLabel')} />
+      </Row>
       <ListGroup>
         <DailyGoalRow />
       </ListGroup>

@@ -6,8 +6,8 @@ import { saveLessonProgress } from '@/database/lessons';
 import { useAccountStore } from '@/stores/account';
 import { apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildModule, installTestPack } from '@testing/downloads';
-import { loadLesson } from '@testing/lessons';
 import { pressTexts } from '@testing/interactions';
+import { loadLesson } from '@testing/lessons';
 import { renderScreen } from '@testing/renderScreen';
 
 import { LessonScreen } from '../LessonScreen';

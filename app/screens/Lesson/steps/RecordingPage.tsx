@@ -1,6 +1,6 @@
+import speakerOffIcon from '@iconify-icons/fluent/speaker-off-24-filled';
 import manPicture from '@iconify-icons/fluent-emoji-flat/man';
 import womanPicture from '@iconify-icons/fluent-emoji-flat/woman';
-import speakerOffIcon from '@iconify-icons/fluent/speaker-off-24-filled';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

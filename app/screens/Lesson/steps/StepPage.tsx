@@ -12,7 +12,7 @@ import { Button, HeroPage, IconButton, Row, type TextProps } from '@/design-syst
 import { useHardwareBack } from './useHardwareBack';
 
 /** What the player supplies to each step. */
-export interface StepControls {
+interface StepControls {
   header: ReactNode;
   nextLabel: string;
   onNext: () => void;

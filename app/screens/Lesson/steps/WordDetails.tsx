@@ -14,6 +14,7 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { ExampleRow } from './ExampleRow';
 
 const TILE_SIZE = 56;
+const MAX_TITLE_LENGTH = 22;
 
 /** The word's picture, or its initial when no picture depicts it. */
 function WordTile({ entry, fill }: { entry: VocabularyEntry; fill: Fill }): ReactNode {
@@ -44,7 +45,10 @@ export function WordDetails({ entry, targetLang, fill }: WordDetailsProps): Reac
         <Row flex={1}>
           <Column flex={1}>
             <PartOfSpeechLabel entry={entry} />
-            <Text variant="cardTitle" weight="extrabold">
+            <Text
+              variant={entry.word.length > MAX_TITLE_LENGTH ? 'body' : 'cardTitle'}
+              weight="extrabold"
+            >
               {entry.word}
             </Text>
             <Text weight="medium" color="brand">
