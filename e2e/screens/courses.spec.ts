@@ -50,7 +50,9 @@ test('placement', async ({ page, t, captureScreen }) => {
 test('course map', async ({ page, t, signIn, captureScreen }) => {
   await signIn({ level: 'A2', hasHistory: true });
   await openLearnTab(page, t);
-  await page.getByRole('radio', { name: 'A2' }).waitFor();
+  await page
+    .getByText(t('courses.moduleProgress', { order: 1, finishedCount: 2, lessonCount: 3 }))
+    .waitFor();
   await captureScreen('learn');
 
   await page.getByRole('radio', { name: 'C1' }).click();

@@ -80,7 +80,6 @@ export function ResultStep({ result }: { result: PlacementResult }): ReactNode {
 
   return (
     <HeroPage
-      gap="lg"
       growingPart="hero"
       hero={<LevelHero level={result.level} />}
       footer={

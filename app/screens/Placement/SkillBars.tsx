@@ -58,6 +58,6 @@ export function SkillBars({ result }: { result: PlacementResult }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: '34%' },
+  label: { minWidth: '36%' },
   value: { minWidth: 44 },
 });
