@@ -8,6 +8,7 @@ from myna.courses.router import router as courses_router
 from myna.drills.router import router as drills_router
 from myna.enrollments.router import router as enrollments_router
 from myna.exams.router import router as exams_router
+from myna.game.messages import GameClientMessage, GameServerMessage, JoinGameMessage
 from myna.game.router import router as game_router
 from myna.health.router import router as health_router
 from myna.media.router import router as media_router
@@ -40,5 +41,10 @@ ROUTERS = [
     game_router,
     pages_router,
 ]
-CLIENT_MESSAGES: list[type[BaseModel]] = [AuthenticateMessage, SpeechClientMessage]
-SERVER_MESSAGES: list[type[BaseModel]] = [ChangeNotice, SpeechServerMessage]
+CLIENT_MESSAGES: list[type[BaseModel]] = [
+    AuthenticateMessage,
+    GameClientMessage,
+    JoinGameMessage,
+    SpeechClientMessage,
+]
+SERVER_MESSAGES: list[type[BaseModel]] = [ChangeNotice, GameServerMessage, SpeechServerMessage]

@@ -5,6 +5,7 @@ from pathlib import Path
 from myna.content.corrections import load_corrections
 from myna.content.courses import load_courses
 from myna.content.exams.loading import load_exams
+from myna.content.game import load_game_levels
 from myna.content.phrases import load_starter_phrases
 from myna.content.pronunciation import PronunciationFile, get_pronunciation_file
 from myna.content.reader import ContentReader
@@ -21,5 +22,6 @@ def validate_content(directory: Path) -> None:
     for language in TargetLanguage:
         reader.read_file(get_pronunciation_file(directory, language), PronunciationFile)
     load_exams(reader)
+    load_game_levels(reader)
     load_tutor_content(reader)
     reader.raise_for_problems()
