@@ -279,6 +279,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id"),
     )
     op.create_table(
+        "game_runs",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("level", sa.Integer(), nullable=False),
+        sa.Column("walls_broken", sa.Integer(), nullable=False),
+        sa.Column("guardian_correct", sa.Integer(), nullable=False),
+        sa.Column("duration_ms", sa.BigInteger(), nullable=False),
+        sa.Column("star_count", sa.Integer(), nullable=False),
+        sa.Column("race_id", sa.Uuid(), nullable=True),
+        sa.Column("finished_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
+        sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
+        sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_table(
         "lesson_progress",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("id", sqlmodel.sql.sqltypes.AutoString(), nullable=False),
@@ -547,6 +561,7 @@ def downgrade() -> None:
     op.drop_table("lessons")
     op.drop_index("ix_lesson_progress_version", table_name="lesson_progress")
     op.drop_table("lesson_progress")
+    op.drop_table("game_runs")
     op.drop_table("entitlements")
     op.drop_index(
         "ix_enrollments_active", table_name="enrollments", postgresql_where=sa.text("active")
