@@ -9,7 +9,6 @@ import { Card, Column, Entrance, IconButton, spacing, Text, Touchable } from '@/
 import { useLocalMutation } from '@/hooks/useDatabase';
 import { useServices } from '@/services/context';
 
-import { Confetti } from './Confetti';
 import { Mascot } from './Mascot';
 
 /** Celebrates new achievements when its screen gains focus, which is never during an activity. */
@@ -33,8 +32,7 @@ export function AchievementBanner(): ReactNode {
   if (!titles) return null;
   return (
     <Entrance>
-      <Card fill="mint" gap="xs" style={styles.banner}>
-        <Confetti />
+      <Card fill="lemon" gap="xs" style={styles.banner}>
         <Touchable onPress={() => navigation.navigate('Achievements')} style={styles.link}>
           <Mascot pose="celebrating" size={64} />
           <Column flex={1} gap="xxs">

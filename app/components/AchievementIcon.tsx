@@ -1,3 +1,4 @@
+import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import booksPicture from '@iconify-icons/fluent-emoji-flat/books';
 import brainPicture from '@iconify-icons/fluent-emoji-flat/brain';
 import bullseyePicture from '@iconify-icons/fluent-emoji-flat/bullseye';
@@ -14,9 +15,8 @@ import rocketPicture from '@iconify-icons/fluent-emoji-flat/rocket';
 import shoePicture from '@iconify-icons/fluent-emoji-flat/running-shoe';
 import seedlingPicture from '@iconify-icons/fluent-emoji-flat/seedling';
 import sparklesPicture from '@iconify-icons/fluent-emoji-flat/sparkles';
-import speechBalloonPicture from '@iconify-icons/fluent-emoji-flat/speech-balloon';
+import studioMicrophonePicture from '@iconify-icons/fluent-emoji-flat/studio-microphone';
 import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
-import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,13 +31,13 @@ const ARTWORK: Record<Achievement['code'], { icon: IconData; fill: Fill }> = {
   cards100: { icon: booksPicture, fill: 'mint' },
   goalDays5: { icon: bullseyePicture, fill: 'peach' },
   quizzes10: { icon: lightBulbPicture, fill: 'violet' },
-  exchanges50: { icon: speechBalloonPicture, fill: 'pink' },
+  exchanges50: { icon: parrotPicture, fill: 'pink' },
   xp1000: { icon: voltagePicture, fill: 'mint' },
   firstScenario: { icon: masksPicture, fill: 'pink' },
   firstGameLevel: { icon: shoePicture, fill: 'lemon' },
   mockSections4: { icon: memoPicture, fill: 'peach' },
   firstLevel: { icon: trophyPicture, fill: 'violet' },
-  phrases100: { icon: parrotPicture, fill: 'lemon' },
+  phrases100: { icon: studioMicrophonePicture, fill: 'lemon' },
   lessons25: { icon: graduationCapPicture, fill: 'mint' },
   streak30: { icon: rocketPicture, fill: 'peach' },
   cards1000: { icon: brainPicture, fill: 'lemon' },

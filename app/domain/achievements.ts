@@ -1,4 +1,4 @@
-import { partition, sortBy } from 'es-toolkit';
+import { partition, sortBy, sumBy } from 'es-toolkit';
 
 import type { ActivityType } from '@/api/generated';
 
@@ -34,18 +34,19 @@ export type Achievement = (typeof DEFINITIONS)[number] & {
   isEarned: boolean;
 };
 
+function computeMetric({ days, streak, totalXp }: ActivitySummary, metric: Metric): number {
+  if (metric === 'bestStreak') return streak.best;
+  if (metric === 'totalXp') return totalXp;
+  if (metric === 'goalDays') return days.filter((day) => day.xp >= DAILY_GOAL_XP).length;
+  return sumBy(days, (day) => day.countsByType[metric] ?? 0);
+}
+
 /** `earned` ends with the hardest achievement, and `locked` starts with the nearest. */
 export function groupAchievements(
   summary: ActivitySummary,
 ): Record<'earned' | 'locked', Achievement[]> {
-  const metrics = {
-    ...summary.countsByType,
-    bestStreak: summary.streak.best,
-    goalDays: summary.days.filter((day) => day.xp >= DAILY_GOAL_XP).length,
-    totalXp: summary.totalXp,
-  };
   const achievements = DEFINITIONS.map((definition) => {
-    const value = Math.min(metrics[definition.metric] ?? 0, definition.target);
+    const value = Math.min(computeMetric(summary, definition.metric), definition.target);
     return { ...definition, value, isEarned: value === definition.target };
   });
   const [earned, locked] = partition(achievements, ({ isEarned }) => isEarned);

@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 
 import type { ActivityType } from '@/api/generated';
 
-import { computeStreak, type Streak } from './streak';
+import { computeStreak, type Streak, STREAK_ACTIVITY_TYPES } from './streak';
 
 export const DAILY_GOAL_XP = 50;
 
@@ -26,20 +26,15 @@ export function getLocalDate(time: Date): string {
   return format(time, 'yyyy-MM-dd');
 }
 
-export interface ActivityDay {
+interface ActivityDay {
   date: string;
   xp: number;
-  /** The number of activities that count for the streak. */
-  streakActivityCount: number;
-}
-
-interface ActivityTotals {
-  /** In ascending order. A date without activities is absent. */
-  days: ActivityDay[];
   countsByType: Partial<Record<ActivityType, number>>;
 }
 
-export interface ActivitySummary extends ActivityTotals {
+export interface ActivitySummary {
+  /** In ascending order. A date without activities is absent. */
+  days: ActivityDay[];
   today: string;
   /** The dates that count for the streak. */
   activeDates: string[];
@@ -48,11 +43,12 @@ export interface ActivitySummary extends ActivityTotals {
   totalXp: number;
 }
 
-export function summarizeActivities(totals: ActivityTotals, today: string): ActivitySummary {
-  const { days } = totals;
-  const activeDates = days.filter((day) => day.streakActivityCount > 0).map((day) => day.date);
+export function summarizeActivities(days: ActivityDay[], today: string): ActivitySummary {
+  const activeDates = days
+    .filter((day) => STREAK_ACTIVITY_TYPES.some((type) => type in day.countsByType))
+    .map((day) => day.date);
   return {
-    ...totals,
+    days,
     today,
     activeDates,
     streak: computeStreak(activeDates, today),

@@ -26,9 +26,9 @@ LESSON_SCORE = 80
 # Type, XP, and the lowest and highest count on an active day.
 DAILY_ACTIVITIES = [
     (ActivityType.REVIEW_SESSION, 0, 1, 1),
-    (ActivityType.CARD_REVIEW, 1, 4, 9),
-    (ActivityType.DRILL_PHRASE, 2, 0, 3),
-    (ActivityType.TUTOR_EXCHANGE, 2, 0, 2),
+    (ActivityType.CARD_REVIEW, 1, 8, 16),
+    (ActivityType.DRILL_PHRASE, 2, 1, 6),
+    (ActivityType.TUTOR_EXCHANGE, 2, 0, 4),
     (ActivityType.QUIZ, 10, 0, 1),
 ]
 # The states of a lesson's eight cards: ease, interval in days, reps, lapses, and hours until due.
@@ -37,7 +37,7 @@ CARD_STATES = [
     (1.96, 1, 0, 1, -3),
     (2.5, 1, 1, 0, -1),
     (2.36, 1, 1, 0, 5),
-    (2.5, 6, 2, 0, 30),
+    (2.5, 6, 2, 1, 60),
     (2.6, 6, 2, 0, 75),
     (1.96, 6, 2, 1, 100),
     (2.5, 15, 3, 0, 240),

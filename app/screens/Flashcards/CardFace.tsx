@@ -1,31 +1,16 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import type { CardRecord } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
-import { Mascot } from '@/components/Mascot';
 import { PartOfSpeechLabel } from '@/components/PartOfSpeechLabel';
-import { getPicture } from '@/components/pictures';
 import { SpeakButton } from '@/components/speech/SpeakButton';
-import {
-  Card,
-  Column,
-  Divider,
-  getDecorativeFill,
-  Halo,
-  Icon,
-  Row,
-  spacing,
-  Text,
-  type TextProps,
-} from '@/design-system';
+import { Card, Column, Divider, Row, spacing, Text, type TextProps } from '@/design-system';
 import { bindPunctuation } from '@/domain/punctuation';
 import { useLocalization } from '@/hooks/useLocalization';
 
-/** The usual height of everything on the screen except the picture. */
-const CONTENT_HEIGHT = 590;
+import { CardPicture } from './CardPicture';
 
 /** A card saved from the tutor holds a whole sentence. */
 function getWordVariant(word: string): TextProps['variant'] {
@@ -41,11 +26,9 @@ interface CardFaceProps {
   onReveal: () => void;
 }
 
-/** The picture gives the meaning away, so it appears together with the translations. */
 export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText, findTranslation } = useLocalization();
-  const pictureSize = clamp(useWindowDimensions().height - CONTENT_HEIGHT, 80, 170);
   const { word, example, targetLang } = card;
   const translation = isRevealed ? localizeText(card.translation) : '';
   const exampleTranslation = isRevealed ? findTranslation(card.exampleTranslation) : undefined;
@@ -59,17 +42,7 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
       style={styles.growing}
     >
       <Card style={styles.card}>
-        <Card fill={isRevealed ? getDecorativeFill(index) : 'brand'} style={styles.picture}>
-          <Halo diameter={pictureSize * 2.3}>
-            <Halo diameter={pictureSize * 1.45}>
-              {isRevealed ? (
-                <Icon icon={getPicture(card.picture)} size={pictureSize * 0.9} />
-              ) : (
-                <Mascot pose="thinking" size={pictureSize * 1.2} />
-              )}
-            </Halo>
-          </Halo>
-        </Card>
+        <CardPicture picture={card.picture} index={index} isRevealed={isRevealed} />
         <Column gap="sm" style={styles.text}>
           <Row gap="sm">
             <Column flex={1} gap="xxs">
@@ -125,7 +98,6 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
 const styles = StyleSheet.create({
   growing: { flexGrow: 1 },
   card: { flexGrow: 1, padding: 0 },
-  picture: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 0 },
   text: { padding: spacing.lg },
   exampleButton: { marginRight: 6 },
 });

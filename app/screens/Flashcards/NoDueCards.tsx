@@ -1,8 +1,7 @@
+import layerIcon from '@iconify-icons/fluent/layer-24-filled';
 import alarmClockPicture from '@iconify-icons/fluent-emoji-flat/alarm-clock';
 import starPicture from '@iconify-icons/fluent-emoji-flat/glowing-star';
-import layerIcon from '@iconify-icons/fluent/layer-24-filled';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInCalendarDays, fromUnixTime, roundToNearestMinutes } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,10 +11,11 @@ import type { DeckSummary } from '@/database/cards';
 import { countReviews } from '@/database/reviews';
 import { Button, Row } from '@/design-system';
 import { getLocalDate } from '@/domain/activities';
-import { serializeTimeOfDay } from '@/domain/timeOfDay';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useLocalQuery } from '@/hooks/useDatabase';
 import { useLocalization } from '@/hooks/useLocalization';
+
+import { describeDueTime } from './dueTime';
 
 export function NoDueCards({ deck }: { deck: DeckSummary }): ReactNode {
   const { t } = useTranslation();
@@ -26,15 +26,6 @@ export function NoDueCards({ deck }: { deck: DeckSummary }): ReactNode {
   const { data: reviewCount = 0 } = useLocalQuery(['reviewCount', today], (connection) =>
     countReviews(connection, today),
   );
-
-  function formatTitle(dueAt: Date): string {
-    const time = serializeTimeOfDay(dueAt);
-    const offsetDays = differenceInCalendarDays(dueAt, now);
-    if (offsetDays === 0) return t('flashcards.noneDue.today', { time });
-    if (offsetDays === 1) return t('flashcards.noneDue.tomorrow', { time });
-    const date = formatDate(dueAt, { day: 'numeric', month: 'short' });
-    return t('flashcards.noneDue.later', { time, date });
-  }
 
   const learnButton = (
     <Button
@@ -53,14 +44,12 @@ export function NoDueCards({ deck }: { deck: DeckSummary }): ReactNode {
       />
     );
   }
-  // Rounded up, so that the card is due when the displayed minute starts.
-  const dueAt = roundToNearestMinutes(fromUnixTime(deck.firstDueAtSeconds), {
-    roundingMethod: 'ceil',
-  });
+  const { dueAt, day, time } = describeDueTime(deck.firstDueAtSeconds, now);
+  const date = formatDate(dueAt, { day: 'numeric', month: 'short' });
   return (
     <StateView
       pose="sleeping"
-      title={formatTitle(dueAt)}
+      title={t(`flashcards.noneDue.${day}`, { time, date })}
       message={t('flashcards.noneDue.message')}
       actions={learnButton}
     >

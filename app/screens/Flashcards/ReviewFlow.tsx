@@ -28,7 +28,12 @@ interface ReviewFlowProps extends ReviewQueue {
   onReviewMore: () => void;
 }
 
-export function ReviewFlow({ session, cards, onReviewMore }: ReviewFlowProps): ReactNode {
+export function ReviewFlow({
+  session,
+  cards,
+  remainingCount,
+  onReviewMore,
+}: ReviewFlowProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const [state, setState] = useState<ReviewState>({
@@ -64,7 +69,14 @@ export function ReviewFlow({ session, cards, onReviewMore }: ReviewFlowProps): R
   const index = grades.length;
   const card = cards[index];
   if (!card)
-    return <ReviewSummary grades={grades} onUndo={undoGrade} onReviewMore={onReviewMore} />;
+    return (
+      <ReviewSummary
+        grades={grades}
+        dueCount={remainingCount}
+        onUndo={undoGrade}
+        onReviewMore={onReviewMore}
+      />
+    );
 
   const header = (
     <FlowHeader

@@ -8,18 +8,22 @@ import { SummaryStats } from '@/components/StatTiles';
 import { Button } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import type { Grade } from '@/domain/scheduling';
-import { useDueCardCount } from '@/hooks/useDueCardCount';
 
 interface ReviewSummaryProps {
   grades: Grade[];
+  dueCount: number;
   onUndo: () => void;
   onReviewMore: () => void;
 }
 
-export function ReviewSummary({ grades, onUndo, onReviewMore }: ReviewSummaryProps): ReactNode {
+export function ReviewSummary({
+  grades,
+  dueCount,
+  onUndo,
+  onReviewMore,
+}: ReviewSummaryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dueCount = useDueCardCount() ?? 0;
   const rememberedCount = grades.filter((grade) => grade !== 'again').length;
 
   const footer = (

@@ -1,12 +1,13 @@
-import compassPicture from '@iconify-icons/fluent-emoji-flat/compass';
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import playIcon from '@iconify-icons/fluent/play-24-filled';
+import compassPicture from '@iconify-icons/fluent-emoji-flat/compass';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeatureCard } from '@/components/FeatureCard';
 import { getPicture } from '@/components/pictures';
+import { SectionFallback } from '@/components/SectionFallback';
 import { Button, ProgressBar } from '@/design-system';
 import { isModuleFree } from '@/domain/access';
 import type { NextLesson } from '@/domain/courseProgress';
@@ -14,8 +15,6 @@ import { useActiveEnrollment, useHasPremiumAccess } from '@/hooks/useAccount';
 import { useCourseProgress } from '@/hooks/useCourseProgress';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
-
-import { SectionFallback } from '@/components/SectionFallback';
 
 const LESSON_STEP_COUNT = 6;
 

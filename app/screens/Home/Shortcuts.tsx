@@ -1,6 +1,6 @@
-import strawberryPicture from '@iconify-icons/fluent-emoji-flat/strawberry';
 import arrowRightIcon from '@iconify-icons/fluent/arrow-right-24-filled';
 import microphoneIcon from '@iconify-icons/fluent/mic-24-filled';
+import strawberryPicture from '@iconify-icons/fluent-emoji-flat/strawberry';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
-import firePicture from '@iconify-icons/fluent-emoji-flat/fire';
-import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
 import checkmarkIcon from '@iconify-icons/fluent/checkmark-24-filled';
 import subtractIcon from '@iconify-icons/fluent/subtract-24-filled';
+import firePicture from '@iconify-icons/fluent-emoji-flat/fire';
+import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
 import { eachDayOfInterval, parseISO, subDays } from 'date-fns';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,8 +1,8 @@
-import firePicture from '@iconify-icons/fluent-emoji-flat/fire';
-import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import editIcon from '@iconify-icons/fluent/edit-24-filled';
 import personIcon from '@iconify-icons/fluent/person-24-filled';
 import settingsIcon from '@iconify-icons/fluent/settings-24-filled';
+import firePicture from '@iconify-icons/fluent-emoji-flat/fire';
+import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';

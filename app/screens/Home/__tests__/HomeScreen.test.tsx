@@ -1,0 +1,92 @@
+import { screen } from '@testing-library/react-native';
+import { subDays } from 'date-fns';
+
+import type { ActivityRecord } from '@/api/generated';
+import { recordActivity } from '@/database/activities';
+import { storeServerRecords } from '@/database/records';
+import { getLocalDate } from '@/domain/activities';
+import { apiMock } from '@testing/apiMock';
+import { buildModule } from '@testing/downloads';
+import { pressTexts } from '@testing/interactions';
+import { buildActivity } from '@testing/records';
+import { renderScreen } from '@testing/renderScreen';
+
+import { getGreeting } from '../greetings';
+import { HomeScreen } from '../HomeScreen';
+
+beforeEach(() => {
+  apiMock.onGet(/^\/modules/).reply(200, [buildModule(), buildModule({ order: 2 })]);
+});
+
+function renderHome(activities: ActivityRecord[]) {
+  return renderScreen(HomeScreen, {
+    seedDatabase: (connection) => storeServerRecords(connection, activities),
+  });
+}
+
+function buildLessonActivities(daysAgo: number[]) {
+  return daysAgo.map((days) =>
+    buildActivity({ localDate: getLocalDate(subDays(new Date(), days)) }),
+  );
+}
+
+it('shows a streak that includes yesterday', async () => {
+  await renderHome(buildLessonActivities([5, 4, 3, 2, 1]));
+
+  expect(await screen.findByText('5 days')).toBeOnTheScreen();
+});
+
+it('acceptance check 10: a streak of 5 shows as 0 after a missed day', async () => {
+  await renderHome(buildLessonActivities([6, 5, 4, 3, 2]));
+
+  expect(await screen.findByText('0 days')).toBeOnTheScreen();
+});
+
+it('opens the first lesson of the start module', async () => {
+  const { navigationActions } = await renderHome([]);
+
+  await pressTexts('Start lesson');
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Lesson', params: { lessonId: 'a1-1-1' } } },
+  ]);
+});
+
+it('opens the paywall for a locked next lesson', async () => {
+  const { navigationActions } = await renderHome(
+    buildModule().lessons.map(({ id }) => buildActivity({ subjectId: id })),
+  );
+
+  await pressTexts('Unlock lesson');
+
+  expect(navigationActions).toMatchObject([
+    { payload: { name: 'Paywall', params: { destination: { params: { lessonId: 'a1-2-1' } } } } },
+  ]);
+});
+
+it('offers the placement test until it is done', async () => {
+  const { navigationActions } = await renderScreen(HomeScreen, {
+    enrollment: { placementDone: false },
+  });
+
+  await pressTexts('Take the test');
+
+  expect(navigationActions).toMatchObject([{ payload: { name: 'Placement' } }]);
+});
+
+it('celebrates an achievement that was earned on this device', async () => {
+  await renderScreen(HomeScreen, {
+    seedDatabase: (connection) => recordActivity(connection, { type: 'lesson', targetLang: 'es' }),
+  });
+
+  expect(await screen.findByText('First step')).toBeOnTheScreen();
+});
+
+it.each([
+  ['es', 2, 'Buenas noches'],
+  ['es', 11, 'Buenos días'],
+  ['es', 19, 'Buenas tardes'],
+  ['de', 19, 'Guten Abend'],
+] as const)('greets in %s at hour %d with "%s"', (targetLang, hour, expectedGreeting) => {
+  expect(getGreeting(targetLang, hour)).toBe(expectedGreeting);
+});
