@@ -14,7 +14,7 @@ MAX_BANDS = {ExamType.IELTS: 9, ExamType.TOEFL: 6}
 MAX_TASK_SCORES = {ExamType.IELTS: 9, ExamType.TOEFL: 5}
 MIN_TOEFL_BAND = 1.0
 
-# Ratings use the 1-5 scale of the writing model's raters, extended to reach IELTS band 9.
+# Ratings use TOEFL's 0-5 task scale, extended to reach IELTS band 9.
 IELTS_BANDS_PER_RATING_POINT = 1.5
 MAX_RATING = (MAX_BANDS[ExamType.IELTS] - 1) / IELTS_BANDS_PER_RATING_POINT
 

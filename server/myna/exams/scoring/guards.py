@@ -3,6 +3,8 @@
 from collections.abc import Iterator, Sequence
 from statistics import mean
 
+import numpy as np
+
 from myna.exams.schemas.results import ExamAnswerFlag
 from myna.exams.scoring.relevance import Topic, measure_coverage, measure_similarity
 from myna.exams.scoring.text import is_known_word, split_words
@@ -18,9 +20,8 @@ MIN_FUNCTION_WORD_RATIO = 0.2
 MIN_KNOWN_WORD_RATIO = 0.85
 MIN_WORD_ORDER = -0.05
 MIN_SIMILARITY = 0.05
-# An answer that misses half of the key points needs more similarity to count as on topic.
-MIN_INCOMPLETE_SIMILARITY = 0.13
-MIN_COVERAGE = 0.6
+# The fewer key points an answer covers, the more similarity it needs to count as on topic.
+MIN_SIMILARITY_BY_COVERAGE = ([0.25, 0.35, 0.5, 0.65], [0.25, 0.13, 0.13, MIN_SIMILARITY])
 
 
 def _list_phrases(words: Sequence[str], length: int) -> Iterator[tuple[str, ...]]:
@@ -61,8 +62,8 @@ def find_originality_flag(words: Sequence[str], task_text: str) -> ExamAnswerFla
 
 
 def _is_off_topic(text: str, topic: Topic) -> bool:
-    is_incomplete = measure_coverage(text, topic.key_points) < MIN_COVERAGE
-    min_similarity = MIN_INCOMPLETE_SIMILARITY if is_incomplete else MIN_SIMILARITY
+    coverage = measure_coverage(text, topic.key_points)
+    min_similarity = float(np.interp(coverage, *MIN_SIMILARITY_BY_COVERAGE))
     return measure_similarity(text, topic) < min_similarity
 
 

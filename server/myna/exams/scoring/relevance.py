@@ -24,7 +24,7 @@ class Topic:
 
 def count_content_lemmas(text: str) -> Counter[str]:
     words = (word for word in split_words(text) if word not in CLASS_INDEXES_BY_WORD)
-    return Counter(get_lemma(word) for word in words if is_known_word(word))
+    return Counter(get_lemma(word) for word in words if word[0].isalpha() and is_known_word(word))
 
 
 def _weigh_lemmas(text: str) -> dict[str, float]:

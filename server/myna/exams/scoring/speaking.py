@@ -39,7 +39,8 @@ FULL_ANSWER_WORDS_PER_MINUTE = 100
 # Each scale is a piecewise linear function: measured values, then their ratings.
 WORDS_PER_MINUTE_SCALE = ([30, 95, 160], [1, 3, MAX_RATING])
 PAUSE_RATIO_SCALE = ([0.1, 0.35, 0.7], [MAX_RATING, 3, 1])
-CONFIDENCE_SCALE = ([0.6, 0.8, 0.9, 0.97], [0.5, 2.7, 4, MAX_RATING])
+# The recognizer's mean word confidence stays below 0.9 even for fluent speakers.
+CONFIDENCE_SCALE = ([0.55, 0.68, 0.83, 0.89], [0.5, 2, 3.8, MAX_RATING])
 DIVERSITY_SCALE = ([0.45, 0.74, 0.9], [1, 3, MAX_RATING])
 ADVANCED_RATIO_SCALE = ([0, 0.05, 0.15], [1.5, 3.2, MAX_RATING])
 ERROR_RATIO_SCALE = ([0, 0.03, 0.1], [MAX_RATING, 3, 1])

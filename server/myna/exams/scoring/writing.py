@@ -19,11 +19,13 @@ from myna.exams.scoring.criteria import WRITING_CRITERIA, Ratings, assess_criter
 from myna.exams.scoring.essay_features import Essay, measure_essay
 from myna.exams.scoring.guards import MIN_SIMILARITY, count_original_words, find_essay_flag
 from myna.exams.scoring.relevance import Topic, measure_coverage, measure_similarity
-from myna.exams.scoring.writing_model import load_writing_model
+from myna.exams.scoring.writing_model import Trait, load_writing_model
 from myna.exams.stages import NumberedItem
 from myna.languages import TargetLanguage
 
 MIN_RATING = 1.0
+# The corpus's scores 1 to 5 are assumed to be near IELTS bands 3.5, 4.5, 5.5, 6.5 and 8.5.
+CORPUS_RATING_SCALE = ([0, 4, 5, 5.3], [MIN_RATING, 3.65, 5, MAX_RATING])
 FULL_LENGTH_RATIO = 0.9
 FULL_SIMILARITY = 0.2
 REPORT_WITHOUT_DATA_MAX_RATING = 2.7
@@ -55,16 +57,24 @@ def _split_at_edits(text: str, edits: list[Edit]) -> list[ExamEssaySegment]:
     return [segment for segment in segments if segment.text]
 
 
-def _rate_essay(essay: Essay, topic: Topic, task: WritingTask) -> Ratings:
+def _rate_traits(essay: Essay) -> dict[Trait, float]:
     model = load_writing_model()
     features = measure_essay(essay, model.bigram_weights)
-    overall = model.predict_rating("overall", features)
+    return {
+        trait: float(np.interp(model.predict_rating(trait, features), *CORPUS_RATING_SCALE))
+        for trait in model.coefficients
+    }
+
+
+def _rate_essay(essay: Essay, topic: Topic, task: WritingTask) -> Ratings:
+    traits = _rate_traits(essay)
+    overall = traits["overall"]
     length_ratio = count_original_words(essay.text, topic.task_text) / essay.min_word_count
     similarity = measure_similarity(essay.text, topic)
     relevance = overall * np.interp(
         measure_coverage(essay.text, topic.key_points), [0, 1], [0.3, 1]
     )
-    development = relevance * np.interp(length_ratio, [0.5, 1], [0.7, 1])
+    development = float(relevance * np.interp(length_ratio, [0.5, 1], [0.7, 1]))
     if task is WritingTask.REPORT and not re.search(r"\b\d{1,3}(?!\d)", essay.text):
         development = min(development, REPORT_WITHOUT_DATA_MAX_RATING)
     convention_count = sum(bool(pattern.search(essay.text)) for pattern in _POLITENESS_PATTERNS)
@@ -72,9 +82,9 @@ def _rate_essay(essay: Essay, topic: Topic, task: WritingTask) -> Ratings:
         ExamSkill.RELEVANCE: relevance,
         ExamSkill.DEVELOPMENT: development,
         ExamSkill.POLITENESS: overall * np.interp(convention_count, [0, 3], [0.4, 1.1]),
-        ExamSkill.ORGANIZATION: model.predict_rating("cohesion", features),
-        ExamSkill.VOCABULARY: model.predict_rating("vocabulary", features),
-        ExamSkill.GRAMMAR: model.predict_rating("grammar", features),
+        ExamSkill.ORGANIZATION: traits["cohesion"],
+        ExamSkill.VOCABULARY: traits["vocabulary"],
+        ExamSkill.GRAMMAR: traits["grammar"],
     }
     # A short or barely relevant text is too little evidence of any skill.
     max_rating = min(
