@@ -117,6 +117,10 @@ class ScenarioGoal(Trigger):
     cues: list[ContentId] = []
     """Subjects, such as "request", of which a full sentence needs one besides a keyword."""
     ignores_negation: bool = False
+    asks_for: Literal[Detail.NAME, Detail.CITY] | None = None
+    """Stating this detail completes the goal."""
+    accepts_yes_or_no: bool = False
+    """A plain yes or no to the prompt completes the goal."""
     requires: list[ContentId] = []
     """Earlier goals without which this one makes no sense."""
     prompt: Line

@@ -1,6 +1,7 @@
 """A conversation with the rule-based tutor, without the API."""
 
 import dataclasses
+import re
 
 from myna.tutor.interface import TutorRequest
 
@@ -27,3 +28,8 @@ class Dialogue:
     def send_message(self, text, is_spoken=False):
         self.reply = self._tutor.compute_reply(self.create_request(text, is_spoken))
         return self.reply
+
+
+def convert_to_transcript(text):
+    """Return `text` in lowercase and without punctuation, as the recognizer writes it."""
+    return " ".join(re.findall(r"[\w'-]+", text.lower()))

@@ -27,8 +27,7 @@ def admit_misunderstanding(reply: ReplyBuilder, message: Message) -> None:
     """Offer the suggested answers once, and move on after a second failure."""
     lines = reply.content.lines
     if reply.pending_question and not reply.state.was_misunderstood:
-        is_bare_polarity = message.polarity is not None and message.consists_of([])
-        reply.add_variant(lines.needs_detail if is_bare_polarity else lines.not_understood)
+        reply.add_variant(lines.needs_detail if message.is_plain_yes_or_no else lines.not_understood)
         reply.state.was_misunderstood = True
     else:
         reply.add_variant(lines.not_understood_again)

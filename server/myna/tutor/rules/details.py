@@ -2,7 +2,7 @@
 
 from itertools import takewhile
 
-from myna.content.dialogues import Detail, Keywords
+from myna.content.dialogues import Detail
 from myna.languages import LocalizedText
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
@@ -16,19 +16,18 @@ MAX_BARE_ANSWER_WORD_COUNT = 4
 PLACE_SUBJECT_ID = "place-name"
 
 
-def capture_name_and_city(reply: ReplyBuilder, message: Message) -> list[Detail]:
-    """Acknowledge and remember the details that `message` states, and return them."""
-    intents, lines = reply.content.intents, reply.content.lines
-    captured = []
-    for detail, statement, answer, acknowledgment in (
-        (Detail.NAME, intents.name_statement, intents.name_answer, lines.name_captured),
-        (Detail.CITY, intents.city_statement, intents.city_answer, lines.city_captured),
-    ):
-        if value := _find_proper_noun(reply, message, detail, statement, answer):
+def capture_name_and_city(reply: ReplyBuilder, message: Message) -> bool:
+    """Acknowledge and remember the details that `message` states. Return whether it has any."""
+    lines = reply.content.lines
+    acknowledgments = {Detail.NAME: lines.name_captured, Detail.CITY: lines.city_captured}
+    expected_detail = reply.pending_question.asks_for if reply.pending_question else None
+    has_detail = False
+    for detail, acknowledgment in acknowledgments.items():
+        if value := find_proper_noun(reply, message, detail, detail == expected_detail):
             reply.state.details[detail] = create_untranslated_text(value)
             reply.add_variant(acknowledgment)
-            captured.append(detail)
-    return captured
+            has_detail = True
+    return has_detail
 
 
 def find_food(reply: ReplyBuilder, message: Message) -> LocalizedText | None:
@@ -42,20 +41,24 @@ def find_food(reply: ReplyBuilder, message: Message) -> LocalizedText | None:
     return min(mentions, key=lambda mention: mention[0].start)[1] if mentions else None
 
 
-def _find_proper_noun(
-    reply: ReplyBuilder, message: Message, detail: Detail, statement: Keywords, answer: Keywords
+def find_proper_noun(
+    reply: ReplyBuilder, message: Message, detail: Detail, is_expected: bool
 ) -> str | None:
-    slots = [message.find_keyword_slot(statement)]
-    answer_slot = message.find_keyword_slot(answer)
-    if reply.pending_question and reply.pending_question.asks_for == detail:
-        places = _find_places(reply, message) if detail == Detail.CITY else []
-        slots += [answer_slot, *places, _find_bare_answer(reply, message)]
-    elif detail == Detail.NAME and message.find_keywords(reply.content.intents.greeting):
-        slots.append(answer_slot)
-    for index, slot in enumerate(slots):
+    """Return the name or city. `is_expected` means that the tutor has just asked for it."""
+    intents = reply.content.intents
+    is_name = detail == Detail.NAME
+    stated = message.find_keyword_slot(intents.name_statement if is_name else intents.city_statement)
+    answered = message.find_keyword_slot(intents.name_answer if is_name else intents.city_answer)
+    slots = [stated]
+    if is_expected:
+        places = [] if is_name else _find_places(reply, message)
+        slots += [answered, *places, _find_bare_answer(reply, message)]
+    elif is_name and message.find_keywords(intents.greeting):
+        slots.append(answered)
+    for slot in filter(None, slots):
         # After "my name is", even a common noun such as Rose is a name.
-        allows_common_noun = index == 0 and detail == Detail.NAME
-        if slot and (span := _trim_slot(reply, message, slot, detail, allows_common_noun)):
+        allows_common_noun = is_name and slot is stated
+        if span := _trim_slot(reply, message, slot, detail, allows_common_noun):
             text = message.get_original_text(span)
             if len(text) <= MAX_PROPER_NOUN_LENGTH and not any(map(str.isdigit, text)):
                 return text.title() if text.islower() else text

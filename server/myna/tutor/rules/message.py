@@ -79,6 +79,10 @@ class Message(Utterance):
         first = min(answers, key=lambda answer: answer[0].start, default=None)
         return first[1] if first and first[0].start <= MAX_POLARITY_INDEX else None
 
+    @property
+    def is_plain_yes_or_no(self) -> bool:
+        return self.polarity is not None and self.consists_of([])
+
     @cached_property
     def preference_index(self) -> int:
         """The index after "I prefer", from which keywords outrank earlier ones, or else 0."""

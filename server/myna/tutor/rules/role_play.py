@@ -1,6 +1,7 @@
 """One turn of a scenario."""
 
 from myna.content.dialogues import ScenarioFile, ScenarioGoal
+from myna.tutor.rules.details import find_proper_noun
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder
 
@@ -18,7 +19,11 @@ def prompt_next_goal(reply: ReplyBuilder, scenario: ScenarioFile) -> None:
 def continue_scenario(reply: ReplyBuilder, message: Message, scenario: ScenarioFile) -> bool:
     """Return False, with nothing added to `reply`, when `message` is not understood."""
     open_goals = list_open_goals(reply, scenario)
-    attempted_goals = [goal for goal in open_goals if _is_attempted(reply, message, goal)]
+    attempted_goals = [
+        goal
+        for index, goal in enumerate(open_goals)
+        if _is_attempted(reply, message, goal, is_prompted=index == 0)
+    ]
     for goal in attempted_goals:
         if set(goal.requires) <= set(reply.state.completed_goal_ids):
             reply.state.completed_goal_ids.append(goal.id)
@@ -33,7 +38,13 @@ def continue_scenario(reply: ReplyBuilder, message: Message, scenario: ScenarioF
     return True
 
 
-def _is_attempted(reply: ReplyBuilder, message: Message, goal: ScenarioGoal) -> bool:
+def _is_attempted(
+    reply: ReplyBuilder, message: Message, goal: ScenarioGoal, is_prompted: bool = False
+) -> bool:
+    if goal.asks_for and find_proper_noun(reply, message, goal.asks_for, is_prompted):
+        return True
+    if goal.accepts_yes_or_no and is_prompted and message.is_plain_yes_or_no:
+        return True
     spans = message.find_matches(goal, goal.ignores_negation)
     if not spans:
         return False
@@ -52,7 +63,7 @@ def _respond_without_progress(
         reply.add_note_variant(lines.question_meaning_note, next_goal.prompt)
     elif (
         message.is_request(intents.thanks)
-        or (message.polarity and message.consists_of([]))
+        or message.is_plain_yes_or_no
         or any(_is_attempted(reply, message, goal) for goal in scenario.goals)
     ):
         reply.add_variant(lines.scenario_acknowledgment)
