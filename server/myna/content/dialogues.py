@@ -35,6 +35,15 @@ class LevelRange(StrEnum):
     ADVANCED = "C1-C2"
 
 
+class Backdrop(StrEnum):
+    """The scenery that the app draws behind a scenario."""
+
+    STOREFRONT = "storefront"
+    TERMINAL = "terminal"
+    OFFICE = "office"
+    ROOM = "room"
+
+
 def list_placeholders(line: LocalizedText) -> set[str]:
     return set(PLACEHOLDER_PATTERN.findall(" ".join(line.values())))
 
@@ -135,6 +144,7 @@ class ScenarioFile(ContentModel):
     learning_goal: Goal
     title: MultilingualText
     description: MultilingualText
+    backdrop: Backdrop = Backdrop.ROOM
     pictures: tuple[PictureName, PictureName]
     goals: list[ScenarioGoal] = Field(min_length=2, max_length=5)
     """The first goal's prompt opens the scenario."""

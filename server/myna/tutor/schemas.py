@@ -5,6 +5,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from myna.content.dialogues import Backdrop
 from myna.content.fields import ContentId
 from myna.languages import Goal, Level, LocalizedText, TargetLanguage
 from myna.schemas import Schema, UserText
@@ -161,6 +162,7 @@ class ScenarioRead(Schema):
     learning_goal: Goal
     title: LocalizedText
     description: LocalizedText
+    backdrop: Backdrop
     pictures: tuple[str, str]
     goals: list[ScenarioGoalRead]
     expected_phrases: list[str]
