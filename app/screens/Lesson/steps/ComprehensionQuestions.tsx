@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ComprehensionQuestion } from '@/api/generated';
 import { QuestionFlow } from '@/components/questions/QuestionFlow';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLocalization } from '@/hooks/useLocalization';
 
-import type { StepProps } from './StepPage';
-import { useHardwareBack } from './useHardwareBack';
+import type { StepProps } from './stepProps';
 
 interface ComprehensionQuestionsProps extends StepProps<ComprehensionQuestion[]> {
   context: ReactNode;

@@ -3,13 +3,14 @@ import { Fragment, type ReactNode } from 'react';
 import type { GrammarNote } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { getPicture } from '@/components/pictures';
+import { StepPage } from '@/components/StepPage';
 import { Card, Divider, getDecorativeFill, IconTile, Row, spacing } from '@/design-system';
 import { stripEmphasis } from '@/domain/emphasis';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { ExampleRow } from './ExampleRow';
 import { ItemCard } from './ItemCard';
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 
 /** A column's width follows its longest word, which cannot wrap, and less so its longest cell. */
 function getColumnFlex(table: string[][], columnIndex: number): number {

@@ -7,7 +7,7 @@ import { CollapsiblePassage } from '@/components/questions/CollapsiblePassage';
 import { ComprehensionQuestions } from './ComprehensionQuestions';
 import { DialoguePlayer } from './DialoguePlayer';
 import { RecordingPage } from './RecordingPage';
-import type { StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 import { TranscriptPage } from './TranscriptPage';
 
 /** A learner who cannot listen answers in `textQuestions`, from the transcript. */

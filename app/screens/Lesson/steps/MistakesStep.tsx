@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CommonMistake } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
+import { StepPage } from '@/components/StepPage';
 import {
   Card,
   Column,
@@ -17,7 +18,7 @@ import {
 } from '@/design-system';
 import { useLocalization } from '@/hooks/useLocalization';
 
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 
 const FORM_STYLES = {
   incorrect: { tone: 'danger', textDecorationLine: 'line-through' },

@@ -6,7 +6,7 @@ import { QuestionFlow } from '@/components/questions/QuestionFlow';
 import type { QuizScore } from '@/domain/questionQueue';
 import type { Question } from '@/domain/questions';
 
-import type { StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 
 interface QuizStepProps extends StepProps<Question[]> {
   isFinishing: boolean;

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Reading, VocabularyEntry } from '@/api/generated';
 import { CollapsiblePassage } from '@/components/questions/CollapsiblePassage';
+import { StepPage } from '@/components/StepPage';
 import { Card, Entrance } from '@/design-system';
 
 import { ComprehensionQuestions } from './ComprehensionQuestions';
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 import { TaughtWordPanel, TaughtWordText } from './TaughtWords';
 import { Tip } from './Tip';
 

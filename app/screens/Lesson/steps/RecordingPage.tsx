@@ -6,10 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Listening } from '@/api/generated';
+import { StepPage } from '@/components/StepPage';
 import { Button, Card, getDecorativeFill, IconTile, Row, Text, useTheme } from '@/design-system';
 
 import { DialoguePlayer } from './DialoguePlayer';
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 import { Tip } from './Tip';
 
 const VOICE_PICTURES = { female: womanPicture, male: manPicture };

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Listening, VocabularyEntry } from '@/api/generated';
+import { StepPage } from '@/components/StepPage';
 import { Card, Entrance, spacing, Text, useTheme } from '@/design-system';
 
 import { DialoguePlayer } from './DialoguePlayer';
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 import { TaughtWordPanel, TaughtWordText } from './TaughtWords';
 
 export function TranscriptPage({ lesson, payload, controls }: StepProps<Listening>): ReactNode {

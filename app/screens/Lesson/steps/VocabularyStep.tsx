@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { VocabularyEntry } from '@/api/generated';
+import { StepPage } from '@/components/StepPage';
 import { getDecorativeFill } from '@/design-system';
 
 import { ItemCard } from './ItemCard';
-import { StepPage, type StepProps } from './StepPage';
+import type { StepProps } from './stepProps';
 import { WordDetails } from './WordDetails';
 
 export function VocabularyStep({

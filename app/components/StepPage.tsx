@@ -3,27 +3,19 @@ import arrowRightIcon from '@iconify-icons/fluent/arrow-right-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LessonRead } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
 import type { MascotPose } from '@/components/Mascot';
 import { MascotHero } from '@/components/MascotHero';
 import { Button, HeroPage, IconButton, Row, type TextProps } from '@/design-system';
-
-import { useHardwareBack } from './useHardwareBack';
+import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 /** What the player supplies to each step. */
-interface StepControls {
+export interface StepControls {
   header: ReactNode;
   nextLabel: string;
   onNext: () => void;
   /** Absent on the first step. */
   onBack?: () => void;
-}
-
-export interface StepProps<Payload> {
-  lesson: LessonRead;
-  payload: Payload;
-  controls: StepControls;
 }
 
 /** The title shares its line with the mascot, so a long title or word needs smaller type. */
