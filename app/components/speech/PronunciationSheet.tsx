@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { TargetLanguage } from '@/api/generated';
 import { Card, Divider } from '@/design-system';
@@ -30,7 +31,11 @@ function SentencePractice(sentence: SentenceProps): ReactNode {
         {attempt && <ClipPlayer source={attempt} label={t('speech.learnerVoice')} fill="violet" />}
       </Card>
       <RecordingError error={error} onResend={resendRecording} />
-      <RecorderBar recorder={recorder} label={attempt ? t('speech.holdToRetry') : undefined} />
+      <RecorderBar
+        recorder={recorder}
+        label={attempt ? t('speech.holdToRetry') : undefined}
+        style={styles.recorder}
+      />
     </>
   );
 }
@@ -48,3 +53,8 @@ export function PronunciationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  // The sheet's scroll view would clip the shadow.
+  recorder: { boxShadow: 'none' },
+});

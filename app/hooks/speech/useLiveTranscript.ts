@@ -1,4 +1,4 @@
-import type { TargetLanguage } from '@/api/generated';
+import { useState } from 'react';
 
 import { type RecognitionControls, useRecognition } from './useRecognition';
 import { useActiveEnrollment } from '../useAccount';
@@ -6,20 +6,21 @@ import { useActiveEnrollment } from '../useAccount';
 interface LiveTranscriptOptions {
   /** Likely utterances. One that matches the recording is returned as written. */
   expectedPhrases?: string[];
-  targetLang?: TargetLanguage;
   onTranscript: (transcript: string) => void;
 }
 
-interface LiveTranscript extends RecognitionControls {
+export interface LiveTranscript extends RecognitionControls {
   /** What has been recognized so far. Empty between recordings. */
   partialTranscript: string;
+  dismissError: () => void;
 }
 
 export function useLiveTranscript(options: LiveTranscriptOptions): LiveTranscript {
-  const enrollment = useActiveEnrollment();
-  const { expectedPhrases = [], targetLang = enrollment.targetLang, onTranscript } = options;
+  const { targetLang } = useActiveEnrollment();
+  const { expectedPhrases = [], onTranscript } = options;
+  const [dismissedError, setDismissedError] = useState<unknown>(null);
 
-  const { result, ...controls } = useRecognition({
+  const { result, error, ...controls } = useRecognition({
     createStartMessage: (fields) => ({
       type: 'startTranscription',
       expectedPhrases,
@@ -33,6 +34,8 @@ export function useLiveTranscript(options: LiveTranscriptOptions): LiveTranscrip
 
   return {
     ...controls,
+    error: error === dismissedError ? null : error,
+    dismissError: () => setDismissedError(error),
     partialTranscript: result?.type === 'partialTranscript' ? result.transcript : '',
   };
 }

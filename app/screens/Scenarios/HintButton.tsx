@@ -1,0 +1,47 @@
+import lightbulbIcon from '@iconify-icons/fluent/lightbulb-24-filled';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import type { ScenarioGoalRead } from '@/api/generated';
+import { Sheet } from '@/components/Sheet';
+import { SpeakButton } from '@/components/speech/SpeakButton';
+import { Button, ListGroup, ListRow } from '@/design-system';
+import { bindPunctuation } from '@/domain/punctuation';
+import { useLocalization } from '@/hooks/useLocalization';
+
+/** Opens the sentences that complete `goal`. */
+export function HintButton({ goal }: { goal: ScenarioGoalRead }): ReactNode {
+  const { t } = useTranslation();
+  const { localizeText } = useLocalization();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <Button
+        size="small"
+        variant="secondary"
+        icon={lightbulbIcon}
+        label={t('tutor.scenario.hint')}
+        onPress={openSheet}
+      />
+      <Sheet title={t('tutor.scenario.hintTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+        <ListGroup title={localizeText(goal.title)}>
+          {goal.hints.map(({ text, translation }) => (
+            <ListRow
+              key={text}
+              title={bindPunctuation(text)}
+              subtitle={translation ?? undefined}
+              trailing={<SpeakButton source={{ text }} />}
+            />
+          ))}
+        </ListGroup>
+      </Sheet>
+    </>
+  );
+}
