@@ -1,6 +1,7 @@
 import numpy as np
 import pytest
 
+from myna.languages import TargetLanguage
 from myna.speech.audio.codecs import decode_audio, encode_audio, encode_mp3
 from myna.speech.audio.levels import compute_waveform_levels, require_speech
 from myna.speech.audio.pcm import create_silence, get_duration_seconds, join_samples, split_samples
@@ -71,7 +72,7 @@ def test_detects_no_speech(samples):
 
 def test_conditioning_does_not_depend_on_chunk_size():
     samples = speak_text(SENTENCE)
-    conditioner = SignalConditioner()
+    conditioner = SignalConditioner(TargetLanguage.ES)
 
     blocks = [
         block
@@ -79,4 +80,4 @@ def test_conditioning_does_not_depend_on_chunk_size():
         for block in conditioner.condition_samples(chunk)
     ]
 
-    assert np.array_equal(blocks, SignalConditioner().condition_samples(samples))
+    assert np.array_equal(blocks, SignalConditioner(TargetLanguage.ES).condition_samples(samples))

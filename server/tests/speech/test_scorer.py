@@ -5,9 +5,10 @@ import pytest
 from dev.speech.pocketsphinx_recognizer import PocketSphinxRecognizer
 from myna.languages import TargetLanguage
 from myna.speech.audio.pcm import create_silence, join_samples
-from myna.speech.scoring.scorer import PASS_SCORE, score_samples
+from myna.speech.errors import NoSpeechDetectedError
+from myna.speech.scoring.scorer import PASS_SCORE, PronunciationScorer, score_samples
 from myna.speech.synthesis.voices import Speed
-from tests.speech.recordings import OTHER_SENTENCE, SENTENCE, speak_text
+from tests.speech.recordings import OTHER_SENTENCE, SENTENCE, create_noise, speak_text
 
 SENTENCES = {
     "en": SENTENCE,
@@ -15,7 +16,7 @@ SENTENCES = {
     "es": "Quiero una mesa para dos personas.",
     "fr": "Je voudrais une table pour deux personnes.",
     "it": "Vorrei un tavolo per due persone.",
-    "pt": "Obrigado pela ajuda.",
+    "pt": "Ela gosta de chocolate.",
 }
 
 
@@ -45,6 +46,21 @@ def test_correct_reading_passes(each_recognizer, language):
 
 def test_different_sentence_gets_a_low_score(each_recognizer):
     assert score_english(each_recognizer, speak_text(OTHER_SENTENCE)).score < 40
+
+
+def test_short_burst_of_noise_is_not_speech(vosk_recognizer):
+    samples = join_samples([create_noise(1, 30), create_noise(0.2, 5000), create_noise(1, 30)])
+
+    with pytest.raises(NoSpeechDetectedError):
+        score_english(vosk_recognizer, samples)
+
+
+def test_next_word_is_not_highlighted_during_a_pause(vosk_recognizer):
+    scorer = PronunciationScorer(vosk_recognizer, TargetLanguage.EN, "See you tomorrow.")
+
+    scorer.accept_samples(join_samples([speak_text("See you"), create_silence(0.2)]))
+
+    assert scorer.get_spoken_word_indexes() == {0, 1}
 
 
 def test_slow_reading_passes(vosk_recognizer):

@@ -7,11 +7,12 @@ from myna.speech.errors import NoSpeechDetectedError
 
 WAVEFORM_LEVEL_COUNT = 40
 MIN_RECORDING_SECONDS = 0.5
+FRAME_SECONDS = 0.02
 
-_FRAME_SIZE = SAMPLE_RATE // 50
+_FRAME_SIZE = round(FRAME_SECONDS * SAMPLE_RATE)
 _MIN_LOUD_FRAME_COUNT = 4
-_MIN_LOUD_TO_QUIET_RATIO = 2.0
-_QUIET_PERCENTILE = 10
+_MIN_RATIO_TO_NOISE = 2.0
+_MIN_RATIO_TO_PEAK = 0.15
 _DIGITAL_SILENCE_LEVEL = 1.0
 
 
@@ -21,15 +22,18 @@ def compute_waveform_levels(samples: Samples) -> list[float]:
     return [round(float(level), 2) for level in levels / max(levels.max(), 1.0)]
 
 
-def _count_loud_frames(samples: Samples) -> int:
+def find_loud_times(samples: Samples) -> list[float]:
+    """Return the start, in seconds, of each frame that is loud enough to be speech."""
     # Differencing removes rumble, whose level fluctuates from frame to frame.
     signal = np.diff(samples.astype(np.float32))
     levels = signal[: len(signal) // _FRAME_SIZE * _FRAME_SIZE].reshape(-1, _FRAME_SIZE).std(axis=1)
     # A microphone delivers zeros while it starts, and any noise is loud compared with those.
-    levels = levels[levels > _DIGITAL_SILENCE_LEVEL]
-    if len(levels) == 0:
-        return 0
-    return int(np.sum(levels > _MIN_LOUD_TO_QUIET_RATIO * np.percentile(levels, _QUIET_PERCENTILE)))
+    audible_levels = levels[levels > _DIGITAL_SILENCE_LEVEL]
+    if len(audible_levels) == 0:
+        return []
+    noise_level, peak_level = np.percentile(audible_levels, [10, 90])
+    threshold = max(noise_level * _MIN_RATIO_TO_NOISE, peak_level * _MIN_RATIO_TO_PEAK)
+    return [round(int(index) * FRAME_SECONDS, 2) for index in np.flatnonzero(levels > threshold)]
 
 
 def require_speech(samples: Samples) -> None:
@@ -39,5 +43,5 @@ def require_speech(samples: Samples) -> None:
         raise NoSpeechDetectedError(
             f"duration_seconds={duration_seconds:.2f} is below {MIN_RECORDING_SECONDS}"
         )
-    if _count_loud_frames(samples) < _MIN_LOUD_FRAME_COUNT:
+    if len(find_loud_times(samples)) < _MIN_LOUD_FRAME_COUNT:
         raise NoSpeechDetectedError("audio level never rises above the noise floor")

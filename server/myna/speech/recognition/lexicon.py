@@ -16,7 +16,8 @@ _PROSODY_MARKS = str.maketrans("", "", "ˈˌː ")
 
 
 def convert_to_phonemes(words: list[str], language: TargetLanguage) -> list[str]:
-    return [ipa.translate(_PROSODY_MARKS) for ipa in convert_to_ipa(words, language)]
+    """Return a non-empty string for each word, with about one character per phoneme."""
+    return [ipa.translate(_PROSODY_MARKS) or "?" for ipa in convert_to_ipa(words, language)]
 
 
 @dataclass(frozen=True)
@@ -26,12 +27,24 @@ class Lexicon:
     """Most frequent first."""
     phonemes: list[str]
 
-    def find_similar_words(self, word: str, count: int) -> list[str]:
-        """Return the words that sound most like `word`, excluding homophones."""
-        [phonemes] = convert_to_phonemes([word], self.language)
-        limit = count + self.phonemes.count(phonemes)
-        matches = process.extract(phonemes, self.phonemes, scorer=Levenshtein.distance, limit=limit)
-        return [self.words[index] for _, distance, index in matches if distance > 0]
+    def find_competitors(
+        self, tokens: list[str], frequent_count: int, similar_count: int
+    ) -> list[str]:
+        """Return the most frequent words and, for each token, the words that sound most like it."""
+        token_phonemes = set(convert_to_phonemes(tokens, self.language))
+        indexes = set(range(frequent_count))
+        for phonemes in token_phonemes:
+            limit = similar_count + self.phonemes.count(phonemes)
+            matches = process.extract(
+                phonemes, self.phonemes, scorer=Levenshtein.distance, limit=limit
+            )
+            indexes.update(index for _, _, index in matches)
+        # A homophone would take confidence from a token that was pronounced correctly.
+        return [
+            self.words[index]
+            for index in sorted(indexes)
+            if self.phonemes[index] not in token_phonemes
+        ]
 
 
 @cache

@@ -12,6 +12,7 @@ from myna.speech.audio.pcm import SAMPLE_RATE, Samples, get_duration_seconds
 from myna.speech.recognition.conditioning import SignalConditioner
 from myna.speech.recognition.lexicon import load_lexicon
 from myna.speech.recognition.model_files import ModelMissingError, find_model_directory
+from myna.speech.recognition.model_loader import load_vosk_model
 from myna.speech.recognition.recognizer import UNKNOWN_WORD, Grammar, RecognizedWord
 
 # A free-speech decoder caches the graph that it expands. That makes reuse about three times
@@ -39,7 +40,7 @@ class VoskStream:
         self._release = release
         # The timestamps of a reused decoder continue from its earlier utterances.
         self._offset_seconds = decoder.audio_seconds
-        self._conditioner = SignalConditioner()
+        self._conditioner = SignalConditioner(decoder.language)
         self._words: list[RecognizedWord] = []
 
     def accept_samples(self, samples: Samples) -> None:
@@ -94,7 +95,7 @@ class VoskRecognizer:
                 directory = find_model_directory(self._model_directory, language)
                 if directory is None:
                     raise ModelMissingError(self._model_directory, language)
-                self._models[language] = vosk.Model(str(directory))
+                self._models[language] = load_vosk_model(directory)
             return self._models[language]
 
     def has_word(self, language: TargetLanguage, word: str) -> bool:
@@ -103,6 +104,9 @@ class VoskRecognizer:
     def open_grammar_stream(self, language: TargetLanguage, grammar: Grammar) -> VoskStream:
         # Vosk estimates a bigram model from these sentences, so repetition acts as weight.
         sentences = [" ".join(phrase) for phrase in grammar.phrases] * grammar.phrase_weight
+        # A partial result includes a word's only possible successor before it is spoken. Allowing
+        # each word to repeat gives it a second successor.
+        sentences += [" ".join(f"{word} {word}" for word in phrase) for phrase in grammar.phrases]
         sentences += [*grammar.competitors, UNKNOWN_WORD]
         grammar_json = json.dumps(sentences, ensure_ascii=False)
         kaldi = vosk.KaldiRecognizer(self.load_model(language), SAMPLE_RATE, grammar_json)

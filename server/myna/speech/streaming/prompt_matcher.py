@@ -11,6 +11,7 @@ from myna.speech.recognition.recognizer import Grammar, Recognizer
 from myna.speech.scoring.reference import parse_reference
 
 FREQUENT_WORD_COUNT = 300
+SIMILAR_WORD_COUNT = 0
 PROMPT_WEIGHT = 10
 POLL_INTERVAL_SECONDS = 0.05
 # The decoder guesses a word from its first sounds, so a match must survive more audio.
@@ -32,7 +33,9 @@ class PromptMatcher:
         self._prompts = [parse_reference(text, language, is_known).known_tokens for text in prompts]
         if not all(self._prompts):
             raise UnsupportedTextError("a prompt has no word in the recognizer's vocabulary")
-        competitors = load_lexicon(language).words[:FREQUENT_WORD_COUNT]
+        tokens = [token for prompt in self._prompts for token in prompt]
+        lexicon = load_lexicon(language)
+        competitors = lexicon.find_competitors(tokens, FREQUENT_WORD_COUNT, SIMILAR_WORD_COUNT)
         competitors += parse_reference(" ".join(distractors), language, is_known).known_tokens
         grammar = Grammar(self._prompts, competitors, PROMPT_WEIGHT)
         self._stream = recognizer.open_grammar_stream(language, grammar)
