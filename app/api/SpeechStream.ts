@@ -1,7 +1,8 @@
 import { noop } from 'es-toolkit';
 
-import { joinSamples, type Samples } from '@/domain/audio';
+import type { Samples } from '@/domain/audio';
 
+import { AudioFrameQueue } from './AudioFrameQueue';
 import { ApiError } from './errors';
 import type {
   FinalScoreMessage,
@@ -16,7 +17,6 @@ import type {
 import { type ApiSocket, openSocket } from './socket';
 
 export const FINAL_RESULT_TIMEOUT_MS = 5_000;
-const MAX_UNACKNOWLEDGED_FRAME_COUNT = 4;
 
 export type StartMessage = StartScoringMessage | StartTranscriptionMessage;
 export type PartialResult = PartialScoreMessage | PartialTranscriptMessage;
@@ -26,8 +26,7 @@ type Outcome = FinalResult | ApiError | null;
 
 interface Utterance {
   id: string;
-  queuedChunks: Samples[];
-  unacknowledgedFrameCount: number;
+  audioQueue: AudioFrameQueue;
   onPartialResult: (result: PartialResult) => void;
   onEnd: (outcome: Outcome) => void;
 }
@@ -55,27 +54,21 @@ export class SpeechStream {
     this.socket?.send(message);
     this.utterance = {
       id: message.utteranceId,
-      queuedChunks: [],
-      unacknowledgedFrameCount: 0,
+      audioQueue: new AudioFrameQueue((frame) => this.socket?.send(frame)),
       onPartialResult,
       onEnd: noop,
     };
   }
 
-  /** While the server is behind, chunks are queued and later sent as one frame. */
   sendSamples(samples: Samples): void {
-    if (!this.utterance) return;
-    this.utterance.queuedChunks.push(samples);
-    if (this.utterance.unacknowledgedFrameCount < MAX_UNACKNOWLEDGED_FRAME_COUNT) {
-      this.flushChunks(this.utterance);
-    }
+    this.utterance?.audioQueue.enqueueSamples(samples);
   }
 
   /** Resolves to null when the stream failed or stalled, so that the caller uploads the audio. */
   async finishUtterance(): Promise<FinalResult | null> {
     const { utterance } = this;
     if (!utterance) return null;
-    this.flushChunks(utterance);
+    utterance.audioQueue.flushChunks();
     this.socket?.send({ type: 'finish' });
 
     const timeout = setTimeout(() => this.disconnect(), FINAL_RESULT_TIMEOUT_MS);
@@ -96,18 +89,11 @@ export class SpeechStream {
     this.endUtterance(null);
   }
 
-  private flushChunks(utterance: Utterance): void {
-    if (utterance.queuedChunks.length === 0) return;
-    this.socket?.send(joinSamples(utterance.queuedChunks.splice(0)).buffer);
-    utterance.unacknowledgedFrameCount += 1;
-  }
-
   private handleMessage(message: SpeechServerMessage): void {
     const { utterance } = this;
     if (message.utteranceId !== utterance?.id) return;
     if (message.type === 'partialScore' || message.type === 'partialTranscript') {
-      utterance.unacknowledgedFrameCount -= 1;
-      this.flushChunks(utterance);
+      utterance.audioQueue.acknowledgeFrame();
       utterance.onPartialResult(message);
     } else {
       this.endUtterance(message.type === 'error' ? new ApiError(message.error.code) : message);

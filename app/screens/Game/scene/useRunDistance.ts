@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  type SharedValue,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import type { GameStateMessage } from '@/api/generated';
+
+import { getStopDistance } from './geometry';
+
+const SPRINT_PIXELS_PER_MS = 0.8;
+const MIN_APPROACH_MS = 600;
+
+/**
+ * Returns the distance that the runner has covered, which drives every moving part of the scene.
+ * The runner sprints to a wall that broke ahead, and reaches the next one when the server says.
+ */
+export function useRunDistance(state: GameStateMessage, isMoving: boolean): SharedValue<number> {
+  const stopIndex = Math.min(state.promptIndex, state.walls.length);
+  const previousStop = getStopDistance(stopIndex - 1, state.walls.length);
+  const nextStop = getStopDistance(stopIndex, state.walls.length);
+  const distance = useSharedValue(previousStop);
+  // Every heartbeat changes this value, which must not restart the animation.
+  const getRemainingMs = useEffectEvent(() => state.phaseRemainingMs ?? 0);
+
+  useEffect(() => {
+    if (!isMoving) return;
+    const sprintEnd = Math.max(previousStop, distance.get());
+    const sprintMs = (sprintEnd - distance.get()) / SPRINT_PIXELS_PER_MS;
+    const approachMs = Math.max(MIN_APPROACH_MS, getRemainingMs() - sprintMs);
+    distance.set(
+      withSequence(
+        withTiming(sprintEnd, { duration: sprintMs, easing: Easing.linear }),
+        withTiming(nextStop, { duration: approachMs, easing: Easing.bezier(0.1, 0.5, 0.5, 0.7) }),
+      ),
+    );
+    return () => cancelAnimation(distance);
+  }, [distance, isMoving, nextStop, previousStop]);
+
+  return distance;
+}
