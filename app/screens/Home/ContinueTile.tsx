@@ -1,4 +1,5 @@
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
+import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
 import playIcon from '@iconify-icons/fluent/play-24-filled';
 import compassPicture from '@iconify-icons/fluent-emoji-flat/compass';
 import { useNavigation } from '@react-navigation/native';
@@ -91,7 +92,7 @@ export function ContinueTile(): ReactNode {
       fill="mint"
       label={t('home.finished.label')}
       title={t('home.finished.title')}
-      artwork="celebrating"
+      artwork={trophyPicture}
     >
       <TileButton
         label={t('common.tabs.Practice')}
