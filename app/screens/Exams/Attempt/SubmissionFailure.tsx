@@ -1,0 +1,36 @@
+import cloudOffIcon from '@iconify-icons/fluent/cloud-off-24-filled';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '@/components/QueryStates';
+import { StateView } from '@/components/StateView';
+import { Page } from '@/design-system';
+
+import { isTransientError } from './retries';
+import type { StageSubmission } from './useStageSubmission';
+
+interface SubmissionFailureProps {
+  header: ReactNode;
+  submission: StageSubmission;
+}
+
+export function SubmissionFailure({
+  header,
+  submission: { error, submitStage },
+}: SubmissionFailureProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Page header={header}>
+      {isTransientError(error) ? (
+        <StateView
+          pose="concerned"
+          badge={{ icon: cloudOffIcon, fill: 'lemon' }}
+          title={t('common.offline.title')}
+          message={t('exams.stage.submissionRetry')}
+        />
+      ) : (
+        <ErrorState error={error} onRetry={submitStage} />
+      )}
+    </Page>
+  );
+}
