@@ -106,6 +106,11 @@ async def read_attempt(resources: Resources, user: User, attempt_id: UUID) -> Ex
     return present_attempt(progression.attempt, stage, resources.media_storage, get_current_time())
 
 
+async def finish_attempt(resources: Resources, user: User, attempt_id: UUID) -> None:
+    async with lock_attempt(resources, user.id, attempt_id) as progression:
+        await progression.finish_attempt(get_current_time())
+
+
 async def read_review(
     resources: Resources, user: User, attempt_id: UUID, section: ExamSection
 ) -> list[ExamPartReview]:

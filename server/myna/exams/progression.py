@@ -95,11 +95,19 @@ class Progression:
                 return
             if stage.started_at:
                 await self.close_stage(stage, due_at)
-            elif stage.content.first_number > 1:
+            elif not stage.content.starts_section:
                 await self._close_section(stage, due_at)
             else:
-                await self._delete_open_stages()
-                self._submit_attempt(due_at)
+                await self.finish_attempt(due_at)
+
+    async def finish_attempt(self, finished_at: datetime) -> None:
+        """Submit the attempt without the sections that were never started."""
+        stage = await self.find_current_stage()
+        if stage and (stage.started_at or not stage.content.starts_section):
+            await self._close_section(stage, finished_at)
+        if self.attempt.state is ExamAttemptState.IN_PROGRESS:
+            await self._delete_open_stages()
+            self._submit_attempt(finished_at)
 
     async def _close_section(self, current_stage: MockStage, closed_at: datetime) -> None:
         stage: MockStage | None = current_stage

@@ -62,6 +62,15 @@ async def get_exam_attempt(
     return await attempts.read_attempt(resources, user, attempt_id)
 
 
+@router.post("/exam-attempts/{attemptId}/finish")
+async def finish_exam_attempt(
+    attempt_id: AttemptId, user: PremiumUser, resources: ResourcesDep
+) -> ExamAttemptRead:
+    """Submit the attempt early. Sections that were never started are left out. Idempotent."""
+    await attempts.finish_attempt(resources, user, attempt_id)
+    return await attempts.read_attempt(resources, user, attempt_id)
+
+
 @router.delete("/exam-attempts/{attemptId}", status_code=HTTPStatus.NO_CONTENT)
 async def delete_exam_attempt(
     attempt_id: AttemptId, user: PremiumUser, resources: ResourcesDep

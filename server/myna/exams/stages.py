@@ -39,6 +39,10 @@ class StageContent(Schema):
     parts: list[SectionPart]
 
     @property
+    def starts_section(self) -> bool:
+        return self.first_number == 1
+
+    @property
     def last_number(self) -> int:
         return self.first_number + sum(part.number_count for part in self.parts) - 1
 

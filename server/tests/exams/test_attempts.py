@@ -33,6 +33,7 @@ async def test_other_user_cannot_reach_attempt(start_attempt, create_learner):
         await client.get(driver.attempt_url),
         await client.get(f"{driver.attempt_url}/review/reading"),
         await client.delete(driver.attempt_url),
+        await client.post(f"{driver.attempt_url}/finish"),
         await client.post(f"{driver.stage_url}/start"),
         await client.patch(f"{driver.stage_url}/answers", json={"answers": []}),
         await client.post(f"{driver.stage_url}/submit", json={"answers": []}),

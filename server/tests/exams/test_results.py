@@ -66,6 +66,16 @@ async def test_task_two_counts_double(start_attempt, run_jobs):
     assert abs(total - task_two_band * 2 / 3) <= 0.5
 
 
+async def test_finishing_early_scores_only_started_sections(start_attempt, run_jobs):
+    driver = await start_attempt("toefl-1", section=None)
+
+    await driver.client.post(f"{driver.attempt_url}/finish")
+    await run_jobs()
+
+    scores = (await driver.reload_attempt())["result"]["sectionScores"]
+    assert [score["section"] for score in scores] == ["reading"]
+
+
 async def test_repeated_scoring_changes_nothing(start_attempt, run_jobs, job_context):
     driver = await start_attempt()
     await driver.submit_stage(await driver.get_correct_answers())
