@@ -8,7 +8,9 @@ function readGeneratedFiles(): string {
     .flatMap((directory) => readdirSync(directory, { recursive: true, withFileTypes: true }))
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
-  return ['server/openapi.json', ...modulePaths.sort()].map((filePath) => readFileSync(filePath, 'utf8')).join('');
+  return ['server/openapi.json', ...modulePaths.sort()]
+    .map((filePath) => readFileSync(filePath, 'utf8'))
+    .join('');
 }
 
 const previousContent = readGeneratedFiles();
