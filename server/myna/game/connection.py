@@ -48,11 +48,7 @@ class GameConnection:
                 await subscription.subscribe(get_game_key(self._game.id))
                 # After the confirmation, the first heartbeat delivers the current game.
                 await subscription.get_message(timeout=None)
-                await run_until_first_ends(
-                    self._forward_changes(subscription),
-                    self._record_heartbeats(),
-                    self._handle_frames(),
-                )
+                await run_until_first_ends(self._send_states(subscription), self._handle_frames())
         finally:
             self._listener.close_utterance()
 
@@ -60,26 +56,31 @@ class GameConnection:
         if game.version > self._game.version:
             self._game = game
 
-    async def _change_game(self, apply_change: GameChange) -> None:
-        self._keep_newest_game(await self._store.change_game(self._game.id, apply_change))
+    async def _change_game(self, apply_change: GameChange, *, should_publish: bool = True) -> None:
+        game = await self._store.change_game(
+            self._game, apply_change, should_publish=should_publish
+        )
+        self._keep_newest_game(game)
 
-    async def _record_heartbeats(self) -> None:
+    async def _send_states(self, subscription: PubSub) -> None:
+        """Send the state after each heartbeat and published change, and when a phase ends."""
+        heartbeat_at_ms = 0
         while True:
-            await self._change_game(Game.record_presence)
-            await asyncio.sleep(HEARTBEAT_INTERVAL_MS / 1000)
-
-    async def _forward_changes(self, subscription: PubSub) -> None:
-        timeout_seconds = None
-        while True:
+            if (now_ms := get_current_time_ms()) >= heartbeat_at_ms:
+                heartbeat_at_ms = now_ms + HEARTBEAT_INTERVAL_MS
+                # Outside a lobby, opponents read this heartbeat when they record their own.
+                is_in_lobby = self._game.is_lobby_open(now_ms)
+                await self._change_game(Game.record_presence, should_publish=is_in_lobby)
+            state = await self._create_state()
+            await send_message(self._websocket, state)
+            timeout_ms = max(1, heartbeat_at_ms - get_current_time_ms())
+            if state.phase_remaining_ms and not state.is_paused:
+                timeout_ms = min(timeout_ms, state.phase_remaining_ms)
             event = await subscription.get_message(
-                ignore_subscribe_messages=True, timeout=timeout_seconds
+                ignore_subscribe_messages=True, timeout=timeout_ms / 1000
             )
             if event:
                 self._keep_newest_game(Game.model_validate_json(event["data"]))
-            state = await self._create_state()
-            await send_message(self._websocket, state)
-            remaining_ms = None if state.is_paused else state.phase_remaining_ms
-            timeout_seconds = None if remaining_ms is None else remaining_ms / 1000
 
     async def _create_state(self) -> GameStateMessage:
         game, now_ms = self._game, get_current_time_ms()

@@ -8,7 +8,7 @@ from pydantic import BaseModel
 from myna.game.track import PROMPT_COUNT
 
 HEARTBEAT_INTERVAL_MS = 3_000
-PRESENCE_TIMEOUT_MS = 7_000
+PRESENCE_TIMEOUT_MS = 9_000
 
 
 class PromptOutcome(StrEnum):

@@ -7,6 +7,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
+from myna.auth.sessions import open_account_transaction
 from myna.content.game import QUESTIONS_PER_RUN, get_game_levels
 from myna.enrollments.models import Enrollment
 from myna.game.models import GameRun
@@ -84,7 +85,7 @@ async def save_run(resources: Resources, game: Game, player: Player, now_ms: int
         star_count=sum(goal.is_met for goal in goals),
         race_id=game.id if game.is_race else None,
     )
-    async with resources.database.open_transaction() as session:
+    async with open_account_transaction(resources, player.user_id) as session:
         await session.exec(insert(GameRun).values(run.model_dump()).on_conflict_do_nothing())
         levels = await list_levels(session, resources.settings.content_directory, player.user_id)
     open_numbers = {level.number for level in levels if level.is_open}

@@ -1,9 +1,8 @@
-"""Keeps games in Redis. Every change is one optimistic transaction that also publishes the game."""
+"""Keeps games in Redis. Each change is atomic, and is applied again after a conflict."""
 
 import asyncio
 from collections.abc import Callable
 from contextlib import suppress
-from datetime import timedelta
 from uuid import UUID
 
 from redis.asyncio import Redis
@@ -16,8 +15,18 @@ from myna.game.player import Player
 from myna.game.state import Game, GameMode
 from myna.game.track import Track
 
-GAME_TTL = timedelta(hours=1)
-REFERENCE_TTL = timedelta(days=1)
+GAME_TTL_SECONDS = 60 * 60
+REFERENCE_TTL_SECONDS = 24 * 60 * 60
+
+COMPARE_AND_SET_SCRIPT = """
+local key, expected, replacement, ttl_seconds, should_publish = KEYS[1], unpack(ARGV)
+local previous = redis.call('GET', key)
+if previous == expected then
+    redis.call('SET', key, replacement, 'EX', ttl_seconds)
+    if should_publish == '1' then redis.call('PUBLISH', key, replacement) end
+end
+return previous
+"""
 
 GameChange = Callable[[Game, Player, int], None]
 """Mutates a game on behalf of a player, at a time in milliseconds."""
@@ -36,14 +45,12 @@ def get_game_key(game_id: UUID) -> str:
     return f"game:state:{game_id}"
 
 
-async def _watch_referenced_game(pipeline: Pipeline, reference_key: str) -> Game | None:
+async def _watch_game(pipeline: Pipeline, reference_key: str) -> Game | None:
     """Return the game whose key is stored at `reference_key`, and watch both keys."""
     await pipeline.watch(reference_key)
     game_key = await pipeline.get(reference_key)
-    return await _watch_game(pipeline, game_key) if game_key else None
-
-
-async def _watch_game(pipeline: Pipeline, game_key: str) -> Game | None:
+    if game_key is None:
+        return None
     await pipeline.watch(game_key)
     game_json = await pipeline.get(game_key)
     return Game.model_validate_json(game_json) if game_json else None
@@ -53,10 +60,11 @@ async def _commit_game(pipeline: Pipeline, game: Game, *reference_keys: str) -> 
     """Raise WatchError when a watched key has changed."""
     game.version += 1
     game_key, game_json = get_game_key(game.id), game.model_dump_json()
-    pipeline.multi()
-    pipeline.set(game_key, game_json, ex=GAME_TTL)
+    start_transaction: Callable[[], None] = pipeline.multi  # redis-py leaves it untyped.
+    start_transaction()
+    pipeline.set(game_key, game_json, ex=GAME_TTL_SECONDS)
     for reference_key in reference_keys:
-        pipeline.set(reference_key, game_key, ex=REFERENCE_TTL)
+        pipeline.set(reference_key, game_key, ex=REFERENCE_TTL_SECONDS)
     pipeline.publish(game_key, game_json)
     await pipeline.execute()
 
@@ -66,6 +74,7 @@ class RunStore:
 
     def __init__(self, redis: Redis, user_id: UUID, run_id: UUID) -> None:
         self._redis = redis
+        self._compare_and_set = redis.register_script(COMPARE_AND_SET_SCRIPT)
         self._user_id = user_id
         self._run_id = run_id
         self._run_key = f"game:run:{user_id}:{run_id}"
@@ -81,19 +90,26 @@ class RunStore:
                     game = await self._resume_run(pipeline)
                     return game or await self._create_run(pipeline, mode, track, display_name)
 
-    async def change_game(self, game_id: UUID, apply_change: GameChange) -> Game:
-        async with self._redis.pipeline() as pipeline:
-            while True:
-                game = await _watch_game(pipeline, get_game_key(game_id))
-                if game is None:
-                    raise NotFoundError(f"game_id={game_id} has expired")
-                apply_change(game, self.get_player(game), get_current_time_ms())
-                with suppress(WatchError):
-                    await _commit_game(pipeline, game)
-                    return game
+    async def change_game(
+        self, known_game: Game, apply_change: GameChange, *, should_publish: bool = True
+    ) -> Game:
+        """Return the changed game. This takes one round trip unless `known_game` is stale."""
+        expected_json = known_game.model_dump_json().encode()
+        while expected_json:
+            game = Game.model_validate_json(expected_json)
+            apply_change(game, self.get_player(game), get_current_time_ms())
+            game.version += 1
+            previous_json = await self._compare_and_set(
+                keys=[get_game_key(game.id)],
+                args=[expected_json, game.model_dump_json(), GAME_TTL_SECONDS, int(should_publish)],
+            )
+            if previous_json == expected_json:
+                return game
+            expected_json = previous_json
+        raise NotFoundError(f"game_id={known_game.id} has expired")
 
     async def _resume_run(self, pipeline: Pipeline) -> Game | None:
-        game = await _watch_referenced_game(pipeline, self._run_key)
+        game = await _watch_game(pipeline, self._run_key)
         # A player who was removed from a lobby is matched again.
         if game is None or all(player.run_id != self._run_id for player in game.players):
             return None
@@ -105,9 +121,7 @@ class RunStore:
         self, pipeline: Pipeline, mode: GameMode, track: Track, display_name: str | None
     ) -> Game:
         lobby_key = f"game:lobby:{track.level}"
-        last_race = (
-            await _watch_referenced_game(pipeline, lobby_key) if mode is GameMode.RACE else None
-        )
+        last_race = await _watch_game(pipeline, lobby_key) if mode is GameMode.RACE else None
         now_ms = get_current_time_ms()
         player = Player(
             user_id=self._user_id,
