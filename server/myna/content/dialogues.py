@@ -101,8 +101,14 @@ class Reaction(Trigger):
 class TutorQuestion(ContentModel):
     id: ContentId
     text: Line
+    min_level: Level = Level.A1
+    """Keeps a question in the past tense, for example, from the lower level of its range."""
     asks_for: Detail | None = None
     """The question is skipped when this detail is known."""
+    is_open_ended: bool = False
+    """Any dish, job or place can be the answer, so the tutor quotes one that it does not know."""
+    is_either_or: bool = False
+    """The two reactions are opposites, so "not noisy" gets the one for "quiet"."""
     suggestions: list[Line] = Field(min_length=2, max_length=3)
     own_answer: Line
     """The tutor's reply to "And you?"."""
@@ -126,6 +132,8 @@ class ScenarioGoal(Trigger):
     cues: list[ContentId] = []
     """Subjects, such as "request", of which a full sentence needs one besides a keyword."""
     ignores_negation: bool = False
+    answer_subjects: list[ContentId] = []
+    """Subjects that complete the goal only in direct answer to its prompt."""
     asks_for: Literal[Detail.NAME, Detail.CITY] | None = None
     """Stating this detail completes the goal."""
     accepts_yes_or_no: bool = False
@@ -148,6 +156,8 @@ class ScenarioFile(ContentModel):
     pictures: tuple[PictureName, PictureName]
     goals: list[ScenarioGoal] = Field(min_length=2, max_length=5)
     """The first goal's prompt opens the scenario."""
+    asides: list[Reaction] = []
+    """Reactions to remarks that fit the scene but complete no goal."""
     closing: Line
 
     @model_validator(mode="after")

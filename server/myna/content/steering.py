@@ -30,6 +30,8 @@ class LanguageFile(ContentModel):
     """Words that a lookup ignores at the start of a phrase."""
     translation_requests: KeywordList
     meaning_requests: KeywordList
+    possible_meaning_requests: KeywordList
+    """Count only for a known word: "What is spicy?", but not "What is your job?"."""
     grammar_requests: KeywordList
     lookup_fillers: KeywordList
     """Words around the phrase of a lookup request, such as "in Spanish"."""
@@ -41,6 +43,8 @@ class IntentsFile(ContentModel):
     """Negates the words before it."""
     neutral: Keywords
     """Phrases that only look like a yes, a no or a negation."""
+    detached_no: Keywords
+    """A no whose comma is missing, as in "no I prefer tea". It negates nothing after it."""
     clause_start: Keywords
     function_word: Keywords
     preference: Keywords
@@ -85,6 +89,9 @@ class LinesFile(ContentModel):
     questions_exhausted: Variants
     unknown_question: Variants
     needs_detail: Variants
+    unknown_thing: Variants
+    partly_understood: Variants
+    own_answer: Variants
     not_understood: Variants
     not_understood_again: Variants
     other_language: Variants

@@ -124,7 +124,7 @@ class _Loader:
 
 def _list_undefined_references(model: BaseModel, content: TutorContent) -> Iterator[str]:
     subject_ids = model.subjects if isinstance(model, Trigger) else []
-    cue_ids = model.cues if isinstance(model, ScenarioGoal) else []
+    cue_ids = model.cues + model.answer_subjects if isinstance(model, ScenarioGoal) else []
     for subject_id in [*subject_ids, *cue_ids]:
         if subject_id not in content.subjects:
             yield f"subject={subject_id!r} is not defined in subjects/"

@@ -6,7 +6,6 @@ from sqlmodel import col, select
 
 from myna.enrollments.models import Enrollment
 from myna.errors import NotFoundError, UnauthorizedError
-from myna.media.storage import get_recording_prefix
 from myna.resources import Resources
 from myna.speech.synthesis.clips import CLIP_URL_LIFETIME, SpokenLine, get_or_create_clip
 from myna.speech.synthesis.voices import Speed
@@ -52,6 +51,7 @@ async def get_or_create_message_clip(
     if row is None:
         raise NotFoundError(f"no message with message_id={message_id}")
     text, enrollment = row
-    prefix = get_recording_prefix(enrollment.user_id)
-    lines = [SpokenLine(text)]
-    return (await get_or_create_clip(resources, lines, enrollment.target_lang, speed, prefix)).path
+    clip = await get_or_create_clip(
+        resources, [SpokenLine(text)], enrollment.target_lang, speed, enrollment.user_id
+    )
+    return clip.path

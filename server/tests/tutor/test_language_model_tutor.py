@@ -80,7 +80,9 @@ async def test_correction_covers_the_whole_message(create_reply, server):
     correction = (await create_reply("Ayer voy a la playa.")).correction
 
     assert correction.fixed == "Ayer fui a la playa."
-    assert [(item.start, item.end, item.replacement) for item in correction.changes] == [(5, 8, "fui")]
+    assert [(item.start, item.end, item.replacement) for item in correction.changes] == [
+        (5, 8, "fui")
+    ]
 
 
 @pytest.mark.parametrize(
@@ -106,7 +108,9 @@ async def test_invented_correction_is_dropped(create_reply, server, original, fi
     ],
     ids=["503", "cut-off JSON", "no content", "JSON as the reply"],
 )
-async def test_rule_based_tutor_answers_after_a_failure(create_reply, server, behavior, expected_cause):
+async def test_rule_based_tutor_answers_after_a_failure(
+    create_reply, server, behavior, expected_cause
+):
     vars(server).update(behavior)
 
     with capture_logs() as logs:

@@ -9,7 +9,9 @@ from tests.tutor.chat import get_remaining_count
 @pytest.fixture
 def search_spanish(load_reference):
     def search_spanish(query, language="en"):
-        return load_reference(TargetLanguage.ES).search_phrases(query, [InterfaceLanguage(language)])
+        return load_reference(TargetLanguage.ES).search_phrases(
+            query, [InterfaceLanguage(language)]
+        )
 
     return search_spanish
 

@@ -52,7 +52,8 @@ class PhraseIndex:
         self._zipfs = load_word_zipfs(language)
         self._entries_by_words: dict[str, list[PhraseEntry]] = defaultdict(list)
         self._entries_by_lemmas: dict[str, list[PhraseEntry]] = defaultdict(list)
-        for wording, entry in wordings:
+        # An entry's own wording outranks another entry's synonym.
+        for wording, entry in sorted(wordings, key=lambda item: item[0] != item[1].text):
             if key := self._tokenizer.normalize_phrase(wording):
                 self._entries_by_words[key].append(entry)
                 self._entries_by_lemmas[self._create_lemma_key(wording)].append(entry)

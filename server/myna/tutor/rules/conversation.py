@@ -12,6 +12,8 @@ from myna.tutor.rules.questions import (
 from myna.tutor.rules.reactions import react_to_answer
 from myna.tutor.rules.reply_builder import ReplyBuilder
 
+MIN_FULL_ANSWER_WORD_COUNT = 7
+
 
 def continue_conversation(reply: ReplyBuilder, message: Message) -> bool:
     """Return False, with nothing added to `reply`, when `message` is not understood."""
@@ -24,14 +26,19 @@ def continue_conversation(reply: ReplyBuilder, message: Message) -> bool:
 
 
 def admit_misunderstanding(reply: ReplyBuilder, message: Message) -> None:
-    """Offer the suggested answers once, and move on after a second failure."""
-    lines = reply.content.lines
-    if reply.pending_question and not reply.state.was_misunderstood:
-        reply.add_variant(lines.needs_detail if message.is_plain_yes_or_no else lines.not_understood)
-        reply.state.was_misunderstood = True
-    else:
+    lines, question = reply.content.lines, reply.pending_question
+    if question is None or reply.state.was_misunderstood:
         reply.add_variant(lines.not_understood_again)
         ask_next_question(reply)
+    elif message.word_count >= MIN_FULL_ANSWER_WORD_COUNT:
+        # The learner has done their part, so they are not made to spend a message on rephrasing.
+        reply.add_variant(lines.partly_understood)
+        reply.add_variant(lines.own_answer, question.own_answer)
+        ask_next_question(reply)
+    else:
+        is_too_short = message.is_plain_yes_or_no
+        reply.add_variant(lines.needs_detail if is_too_short else lines.not_understood)
+        reply.state.was_misunderstood = True
 
 
 def _find_topic(reply: ReplyBuilder, message: Message) -> TopicFile | None:
@@ -46,12 +53,12 @@ def _find_topic(reply: ReplyBuilder, message: Message) -> TopicFile | None:
 def _change_topic(reply: ReplyBuilder, message: Message) -> bool:
     intents, lines = reply.content.intents, reply.content.lines
     proposals = message.find_keywords(intents.name_topic)
-    wants_change = message.is_request(intents.change_topic)
-    if not proposals and not wants_change:
+    is_change_request = bool(message.find_keywords(intents.change_topic))
+    if not proposals and not is_change_request:
         return False
     if topic := _find_topic(reply, message):
         open_topic(reply, topic)
-    elif wants_change or message.negations:
+    elif is_change_request or message.negations:
         reply.add_variant(lines.skip)
         open_next_topic(reply)
     else:
@@ -81,7 +88,7 @@ def _follow_request(reply: ReplyBuilder, message: Message) -> bool:
     elif question and message.is_request(intents.simplify):
         if not ask_simpler_question(reply):
             reply.add_variant(lines.example_answer, question.suggestions[0])
-            reply.add_note_variant(lines.question_meaning_note, reply.fill_details(question.text))
+            reply.add_question_translation()
     elif message.is_request(intents.skip):
         reply.add_variant(lines.skip)
         ask_next_question(reply)
@@ -89,17 +96,26 @@ def _follow_request(reply: ReplyBuilder, message: Message) -> bool:
 
 
 def _respond_to_statement(reply: ReplyBuilder, message: Message) -> bool:
-    intents, lines = reply.content.intents, reply.content.lines
     statement, question = split_question(reply, message)
-    if statement.find_keywords(intents.greeting):
-        reply.add_variant(lines.greeting)
     recognition = react_to_answer(reply, statement)
-    # The thanks in "Fine, thanks" need no reply.
-    if not recognition and statement.find_keywords(intents.thanks):
-        reply.add_variant(lines.thanks)
+    if recognition is None:
+        _respond_to_courtesy(reply, statement, has_question=question is not None)
     if question:
         answer_question(reply, question)
     if reply.is_empty:
         return False
     ask_next_question(reply, recognition.follow_up_id if recognition else None)
     return True
+
+
+def _respond_to_courtesy(reply: ReplyBuilder, statement: Message, has_question: bool) -> None:
+    intents, lines = reply.content.intents, reply.content.lines
+    greetings = statement.find_keywords(intents.greeting)
+    thanks = statement.find_keywords(intents.thanks)
+    if statement.consists_of(greetings + thanks, max_other_word_count=len(greetings + thanks)):
+        if greetings:
+            reply.add_variant(lines.greeting)
+        if thanks:
+            reply.add_variant(lines.thanks)
+    elif has_question:
+        reply.add_variant(lines.partly_understood)

@@ -7,11 +7,11 @@ from myna.languages import LocalizedText
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
 from myna.tutor.text.language_detection import load_word_zipfs
-from myna.tutor.text.tokenizer import fold_word
 from myna.tutor.text.utterance import Span, collect_indexes
 
 MAX_PROPER_NOUN_WORD_COUNT = {Detail.NAME: 1, Detail.CITY: 2}
 MAX_PROPER_NOUN_LENGTH = 30
+MAX_PROPER_NOUN_ZIPF = 5.2
 MAX_BARE_ANSWER_WORD_COUNT = 4
 PLACE_SUBJECT_ID = "place-name"
 
@@ -47,7 +47,9 @@ def find_proper_noun(
     """Return the name or city. `is_expected` means that the tutor has just asked for it."""
     intents = reply.content.intents
     is_name = detail == Detail.NAME
-    stated = message.find_keyword_slot(intents.name_statement if is_name else intents.city_statement)
+    stated = message.find_keyword_slot(
+        intents.name_statement if is_name else intents.city_statement
+    )
     answered = message.find_keyword_slot(intents.name_answer if is_name else intents.city_answer)
     slots = [stated]
     if is_expected:
@@ -74,9 +76,9 @@ def _find_bare_answer(reply: ReplyBuilder, message: Message) -> Span | None:
     indexes = sorted(message.word_indexes - message.function_word_indexes)
     if message.word_count > MAX_BARE_ANSWER_WORD_COUNT or indexes not in ([1], [1, 2]):
         return None
-    word = message.get_original_text(Span(1, 2))
-    is_listed = fold_word(word) in load_word_zipfs(reply.context.target_language)
-    return Span(1, indexes[-1] + 1) if word.istitle() or is_listed else None
+    is_capitalized = message.get_original_text(Span(1, 2)).istitle()
+    is_listed = message.get_word(1) in load_word_zipfs(reply.context.target_language)
+    return Span(1, indexes[-1] + 1) if is_capitalized or is_listed else None
 
 
 def _trim_slot(
@@ -91,7 +93,15 @@ def _trim_slot(
     common_indexes = message.function_word_indexes | collect_indexes(message.negations)
     if not allows_common_noun:
         for subject in reply.content.subjects.values():
-            common_indexes |= collect_indexes(message.find_mentions(subject))
+            spans = message.find_mentions(subject)
+            # A keyword such as "going to *" also matches a place that the tutor does not know.
+            common_indexes |= collect_indexes([span for span in spans if span.start >= slot.start])
+    zipfs = load_word_zipfs(reply.context.target_language)
+    common_indexes |= {
+        index
+        for index in slot.indexes[1:]
+        if zipfs.get(message.get_word(index), 0) > MAX_PROPER_NOUN_ZIPF
+    }
     indexes = list(takewhile(lambda index: index not in common_indexes, slot.indexes))
     word_count = min(len(indexes), MAX_PROPER_NOUN_WORD_COUNT[detail])
     return Span(slot.start, slot.start + word_count) if word_count else None

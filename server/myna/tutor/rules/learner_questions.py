@@ -9,7 +9,7 @@ from myna.tutor.rules.reply_builder import ReplyBuilder
 from myna.tutor.text.tokenizer import fold_word
 from myna.tutor.text.utterance import Span
 
-MIN_QUESTION_SIMILARITY = 88
+MIN_QUESTION_SIMILARITY = 94
 # "Pizza?" is a hesitant answer.
 MIN_QUESTION_WORD_COUNT = 3
 

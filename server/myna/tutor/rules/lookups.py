@@ -38,11 +38,18 @@ def answer_lookup(
             _add_grammar_note(reply, reference.find_grammar_note(query, language))
         elif query := extract_query(request.text, tokenizer, settings.meaning_requests):
             matches = reference.search_phrases(query, [target, interface])
-            if not matches.is_match and (note := reference.find_grammar_note(query, language)):
+            if matches.is_match:
+                _add_meaning(reply, matches)
+            elif note := reference.find_grammar_note(query, language):
                 _add_grammar_note(reply, note)
             else:
                 _add_meaning(reply, matches)
-        if query:
+                reply.add_question_translation()
+        elif query := extract_query(request.text, tokenizer, settings.possible_meaning_requests):
+            matches = reference.search_phrases(query, [target])
+            if matches.is_match:
+                _add_meaning(reply, matches)
+        if not reply.is_empty:
             return True
     return False
 
@@ -55,8 +62,7 @@ def help_with_other_language(reply: ReplyBuilder, request: TutorRequest) -> None
         _add_translation(reply, matches)
     else:
         reply.add_variant(lines.other_language)
-    if question := reply.pending_question:
-        reply.add_note_variant(lines.question_meaning_note, reply.fill_details(question.text))
+    reply.add_question_translation()
 
 
 def _add_translation(reply: ReplyBuilder, matches: PhraseMatches) -> None:

@@ -25,6 +25,10 @@ class Message(Utterance):
     def parse_text(self, text: str) -> "Message":
         return Message(text, self._tokenizer, self._language, self._content)
 
+    def extract_first_clause(self) -> "Message":
+        ends = [index + 1 for index in self.word_indexes if index + 1 not in self.word_indexes]
+        return self.parse_text(self.get_original_text(Span(0, min(ends, default=1))))
+
     def find_keywords(self, keywords: Keywords) -> list[Span]:
         return self.find_spans(keywords[self._language])
 
@@ -70,14 +74,16 @@ class Message(Utterance):
 
     @cached_property
     def polarity(self) -> Polarity | None:
-        """The yes or no with which the message begins."""
+        """The first yes or no that begins the message or ends a clause."""
         answers: list[tuple[Span, Polarity]] = []
         answers += [(span, "no") for span in self._find_unless_neutral(self._intents.no)]
         for span in self._find_unless_neutral(self._intents.yes):
             if not self.is_negated(span):
                 answers.append((span, "yes"))
-        first = min(answers, key=lambda answer: answer[0].start, default=None)
-        return first[1] if first and first[0].start <= MAX_POLARITY_INDEX else None
+        for span, polarity in sorted(answers, key=lambda answer: answer[0].start):
+            if span.start <= MAX_POLARITY_INDEX or span.end not in self.word_indexes:
+                return polarity
+        return None
 
     @property
     def is_plain_yes_or_no(self) -> bool:
@@ -94,7 +100,9 @@ class Message(Utterance):
 
     @cached_property
     def negations(self) -> list[Span]:
-        return self._find_unless_neutral(self._intents.negation)
+        detached_spans = self.find_keywords(self._intents.detached_no)
+        spans = self._find_unless_neutral(self._intents.negation)
+        return [span for span in spans if not span.overlaps_any(detached_spans)]
 
     @cached_property
     def _trailing_negations(self) -> list[Span]:
@@ -107,7 +115,10 @@ class Message(Utterance):
     def _find_unless_neutral(self, keywords: Keywords) -> list[Span]:
         neutral_spans = self.find_keywords(self._intents.neutral)
         spans = self.find_keywords(keywords)
-        return [span for span in spans if not span.overlaps_any(neutral_spans)]
+        # "No doubt" is neutral as a negation, but the whole phrase is also a keyword for yes.
+        return [
+            span for span in spans if span in neutral_spans or not span.overlaps_any(neutral_spans)
+        ]
 
     def _is_in_scope(self, start: int, end: int, max_distance: int) -> bool:
         indexes = set(range(start, end + 1))

@@ -72,7 +72,10 @@ def _find_unasked(reply: ReplyBuilder, questions: list[TutorQuestion]) -> TutorQ
     for question in questions:
         is_new = question.id not in reply.state.asked_question_ids
         is_answer_known = question.asks_for in reply.state.details
-        if is_new and not is_answer_known and reply.has_details_for(question.text):
+        is_usable = question.min_level <= reply.context.level and reply.has_details_for(
+            question.text
+        )
+        if is_new and is_usable and not is_answer_known:
             return question
     return None
 

@@ -39,11 +39,8 @@ class ReplyBuilder:
     def has_details_for(self, line: LocalizedText) -> bool:
         return list_placeholders(line) <= self.state.details.keys()
 
-    def fill_details(self, line: LocalizedText) -> LocalizedText:
-        return _fill_placeholders(line, self.state.details)
-
     def add_line(self, line: LocalizedText) -> None:
-        self._lines.append(self.fill_details(line))
+        self._lines.append(_fill_placeholders(line, self.state.details))
 
     def add_variant(
         self, variants: list[LocalizedText], phrase: LocalizedText | None = None
@@ -57,6 +54,11 @@ class ReplyBuilder:
         self, variants: list[LocalizedText], phrase: LocalizedText | None = None
     ) -> None:
         self.add_note(self._select_variant(variants, phrase)[self.context.interface_language])
+
+    def add_question_translation(self) -> None:
+        if self.pending_question:
+            text = _fill_placeholders(self.pending_question.text, self.state.details)
+            self.add_note_variant(self.content.lines.question_meaning_note, text)
 
     def get_target_text(self, line: LocalizedText) -> str:
         return line[InterfaceLanguage(self.context.target_language)]

@@ -3,6 +3,7 @@
 from myna.content.dialogues import ScenarioFile, ScenarioGoal
 from myna.tutor.rules.details import find_proper_noun
 from myna.tutor.rules.message import Message
+from myna.tutor.rules.reactions import select_reaction
 from myna.tutor.rules.reply_builder import ReplyBuilder
 
 
@@ -43,13 +44,19 @@ def _is_attempted(
 ) -> bool:
     if goal.asks_for and find_proper_noun(reply, message, goal.asks_for, is_prompted):
         return True
-    if goal.accepts_yes_or_no and is_prompted and message.is_plain_yes_or_no:
+    is_accepted_polarity = goal.accepts_yes_or_no and message.is_plain_yes_or_no
+    if is_prompted and (
+        is_accepted_polarity or _mentions_any(reply, message, goal.answer_subjects)
+    ):
         return True
     spans = message.find_matches(goal, goal.ignores_negation)
     if not spans:
         return False
-    has_cue = any(message.find_mentions(reply.content.subjects[cue]) for cue in goal.cues)
-    return has_cue or not goal.cues or message.consists_of(spans)
+    return not goal.cues or _mentions_any(reply, message, goal.cues) or message.consists_of(spans)
+
+
+def _mentions_any(reply: ReplyBuilder, message: Message, subject_ids: list[str]) -> bool:
+    return any(message.find_mentions(reply.content.subjects[key]) for key in subject_ids)
 
 
 def _respond_without_progress(
@@ -61,6 +68,8 @@ def _respond_without_progress(
     elif message.is_request(intents.simplify):
         reply.add_variant(lines.repeat)
         reply.add_note_variant(lines.question_meaning_note, next_goal.prompt)
+    elif aside := select_reaction(message, scenario.asides):
+        reply.add_line(aside.text)
     elif (
         message.is_request(intents.thanks)
         or message.is_plain_yes_or_no

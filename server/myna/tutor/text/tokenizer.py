@@ -76,6 +76,7 @@ class Tokenizer:
         )
 
     def _translate_word(self, word: str) -> str:
-        if "*" in word or len(word) < MIN_INFLECTED_WORD_LENGTH:
-            return " " + word.replace("*", r"\w*")
-        return f" {word}(?:{'|'.join(self.settings.plural_endings)})?"
+        pattern = " " + word.replace("*", r"\w*")
+        if word.endswith("*") or len(word) < MIN_INFLECTED_WORD_LENGTH:
+            return pattern
+        return f"{pattern}(?:{'|'.join(self.settings.plural_endings)})?"

@@ -50,6 +50,9 @@ class Utterance:
         match = self._tokenizer.compile_keywords(keywords).search(self._searched_text)
         return self._convert_offsets(*match.span(match.lastindex or 0)) if match else None
 
+    def get_word(self, index: int) -> str:
+        return self._tokens[index].word
+
     def get_original_text(self, span: Span) -> str:
         return self.text[self._tokens[span.start].start : self._tokens[span.end - 1].end]
 

@@ -1,0 +1,118 @@
+"""Reactions that fit any question: to a food, a subject, a taste or an unknown thing."""
+
+from dataclasses import dataclass
+
+from myna.content.dialogues import Detail
+from myna.content.steering import SubjectKind
+from myna.languages import Level
+from myna.tutor.rules.details import find_food
+from myna.tutor.rules.message import Message
+from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
+from myna.tutor.text.language_detection import load_word_zipfs
+from myna.tutor.text.utterance import Span
+
+MAX_STATEMENT_WORD_COUNT = 8
+MIN_THEME_MENTION_COUNT = 2
+MAX_ECHO_WORD_COUNT = 3
+MAX_THING_ZIPF = 5.2
+FIRST_PERSON_SUBJECT_ID = "first-person"
+
+
+@dataclass(frozen=True)
+class Recognition:
+    """The reply has a reaction to the answer."""
+
+    follow_up_id: str | None = None
+
+
+def react_to_content(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    is_open_ended = reply.pending_question is None or reply.pending_question.is_open_ended
+    is_opinion = reply.context.level >= Level.B2 and message.word_count > MAX_STATEMENT_WORD_COUNT
+    # In an opinion, a thing is usually an example and not the point.
+    if is_opinion and not is_open_ended:
+        return remark_on_subject(reply, message, SubjectKind.THEME)
+    return (
+        react_to_food(reply, message)
+        or remark_on_subject(reply, message, SubjectKind.THING)
+        or _react_to_taste(reply, message)
+        or remark_on_subject(reply, message, SubjectKind.THEME)
+    )
+
+
+def quote_unknown_thing(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    """Quote the rarest word of a short answer, with the rare words next to it."""
+    question = reply.pending_question
+    if question is None or not question.is_open_ended or message.negations:
+        return None
+    zipfs = load_word_zipfs(reply.context.target_language)
+    question_text = message.parse_text(reply.get_target_text(question.text))
+    question_words = set(map(question_text.get_word, question_text.word_indexes))
+    zipfs_by_index = {
+        index: zipfs.get(word, 0)
+        for index in message.word_indexes - message.function_word_indexes
+        if (word := message.get_word(index)) not in question_words
+    }
+    rare_indexes = [index for index, zipf in zipfs_by_index.items() if zipf <= MAX_THING_ZIPF]
+    if not rare_indexes or message.word_count > MAX_STATEMENT_WORD_COUNT:
+        return None
+    rarest_index = min(rare_indexes, key=lambda index: (zipfs_by_index[index], -index))
+    indexes = [index for index in rare_indexes if abs(index - rarest_index) <= 1]
+    text = message.get_original_text(Span(min(indexes), max(indexes) + 1))
+    is_unlisted = not zipfs_by_index[rarest_index]
+    if is_unlisted and text.islower() and message.word_count == len(indexes):
+        return None
+    reply.add_variant(reply.content.lines.unknown_thing, create_untranslated_text(text))
+    return Recognition()
+
+
+def react_to_food(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    food = find_food(reply, message)
+    if food is None:
+        return None
+    reply.state.details[Detail.FOOD] = food
+    reply.add_variant(reply.content.lines.food_captured)
+    return Recognition()
+
+
+def _react_to_taste(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    intents, lines = reply.content.intents, reply.content.lines
+    disliked = message.find_keyword_slot(intents.dislike)
+    span = disliked or message.find_keyword_slot(intents.like)
+    if span is None or len(span.indexes) > MAX_ECHO_WORD_COUNT:
+        return None
+    # An echo of "my job" or "it" would not make sense from the tutor.
+    first_person = message.find_mentions(reply.content.subjects[FIRST_PERSON_SUBJECT_ID])
+    content_indexes = set(span.indexes) - message.function_word_indexes
+    if not content_indexes or span.overlaps_any(first_person + message.negations):
+        return None
+    phrase = create_untranslated_text(message.get_original_text(span))
+    is_disliked = disliked is not None or message.is_negated(span)
+    reply.add_variant(lines.dislike if is_disliked else lines.like, phrase)
+    return Recognition()
+
+
+def remark_on_subject(
+    reply: ReplyBuilder, message: Message, kind: SubjectKind
+) -> Recognition | None:
+    """Remark on the most mentioned subject that the learner, not the question, brought up."""
+    question = reply.pending_question
+    question_text = message.parse_text(reply.get_target_text(question.text) if question else "")
+    # The point of an answer to a yes-or-no question is its stance, not a theme in passing.
+    is_yes_or_no = question is not None and any(item.answer for item in question.reactions)
+    min_mention_count = MIN_THEME_MENTION_COUNT if kind == SubjectKind.THEME and is_yes_or_no else 1
+    ranked = []
+    for subject_id, subject in reply.content.subjects.items():
+        if subject.remark is None or subject.kind != kind:
+            continue
+        spans = message.find_matches(subject, ignores_negation=kind == SubjectKind.THEME)
+        if len(spans) >= min_mention_count and not question_text.find_mentions(subject):
+            is_repeated = subject_id in reply.state.remarked_subject_ids
+            rank = (is_repeated, -len(spans), spans[0].start, -spans[0].end)
+            ranked.append((rank, subject_id, subject.remark))
+    if not ranked:
+        return None
+    _, subject_id, remark = min(ranked)
+    reply.add_line(remark)
+    if subject_id not in reply.state.remarked_subject_ids:
+        reply.state.remarked_subject_ids.append(subject_id)
+    return Recognition(reply.content.subjects[subject_id].follow_up)
