@@ -31,6 +31,7 @@ def create_production_environment(settings: Settings, smtp_port: int) -> dict[st
         "REDIS_URL": settings.redis_url,
         "SECRET_KEY": settings.secret_key.get_secret_value(),
         "MEDIA_LOCATION": settings.media_location,
+        "PRERENDER_MOCK_TESTS": "false",
         "SMTP_HOST": "127.0.0.1",
         "SMTP_PORT": str(smtp_port),
         "SMTP_SECURITY": "none",

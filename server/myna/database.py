@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 POOL_SIZE = 10
+# The app abandons a request after 30 s, and the 503 response must arrive earlier.
+CONNECTION_TIMEOUT_SECONDS = 10
 _CALLBACKS_KEY = "after_commit_callbacks"
 
 logger = structlog.get_logger()
@@ -30,6 +32,8 @@ class Database:
             create_driver_url(database_url),
             pool_size=POOL_SIZE,
             pool_pre_ping=True,
+            pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+            connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS},
             # Parameters hold learners' text, which must not reach the logs.
             hide_parameters=True,
         )

@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from http import HTTPStatus
 
+import obstore.exceptions
 import redis.exceptions
 import sqlalchemy.exc
 import structlog
@@ -30,6 +31,7 @@ OUTAGE_ERROR_TYPES = (
     sqlalchemy.exc.TimeoutError,
     redis.exceptions.ConnectionError,
     redis.exceptions.TimeoutError,
+    obstore.exceptions.GenericError,
 )
 
 logger = structlog.get_logger()
@@ -65,7 +67,7 @@ async def _handle_outage(connection: HTTPConnection, error: Exception) -> JSONRe
     error_type = f"{type(error).__module__}.{type(error).__name__}"
     logger.error("dependency_unavailable", error_type=error_type)
     api_error = ServiceUnavailableError(
-        f"PostgreSQL or Redis is unavailable: {error_type}",
+        f"PostgreSQL, Redis or media storage is unavailable: {error_type}",
         retry_after_seconds=OUTAGE_RETRY_AFTER_SECONDS,
     )
     return await _handle_api_error(connection, api_error)

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 
 from arq import ArqRedis
 
-from myna.database import Database
+from myna.database import CONNECTION_TIMEOUT_SECONDS, Database
 from myna.media.storage import MediaStorage
 from myna.rate_limits import RateLimiter
 from myna.settings import Settings
@@ -28,7 +28,7 @@ class Resources:
 @asynccontextmanager
 async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
     token_signer = TokenSigner(settings.secret_key)
-    redis = ArqRedis.from_url(settings.redis_url)
+    redis = ArqRedis.from_url(settings.redis_url, socket_connect_timeout=CONNECTION_TIMEOUT_SECONDS)
     resources = Resources(
         settings=settings,
         database=Database(settings.database_url),

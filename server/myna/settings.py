@@ -27,6 +27,7 @@ class Settings(SpeechModelSettings):
     """A directory, or an object store URL such as s3://bucket/prefix."""
     content_directory: Path = DEFAULT_CONTENT_DIRECTORY
     prerendered_packs_per_minute: int = Field(default=4, ge=0)
+    prerender_mock_tests: bool = True
     speech_thread_count: int = Field(default=os.cpu_count() or 1, ge=1)
     cors_origins: list[str] = []
     google_client_ids: list[str] = []

@@ -1,6 +1,11 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from http import HTTPStatus
 from uuid import UUID
+
+from sqlmodel import select
+from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.auth.schemas import SessionRead
 from myna.errors import ApiError
@@ -30,3 +35,18 @@ async def authenticate_user(resources: Resources, token: str) -> User:
     if user is None or user.deleted_at is not None:
         raise AccountDeletedError(f"user_id={user_id} is deleted")
     return user
+
+
+@asynccontextmanager
+async def open_account_transaction(
+    resources: Resources, user_id: UUID
+) -> AsyncIterator[AsyncSession]:
+    """Open a transaction during which the account cannot be purged, or raise if it is deleted.
+
+    Write recordings inside it, so that none is stored after the purge has listed them.
+    """
+    query = select(User.id).filter_by(id=user_id, deleted_at=None)
+    async with resources.database.open_transaction() as session:
+        if not (await session.exec(query.with_for_update(read=True, key_share=True))).first():
+            raise AccountDeletedError(f"user_id={user_id} is deleted")
+        yield session

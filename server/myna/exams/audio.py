@@ -1,12 +1,14 @@
 """Renders the recordings that a stage plays, and schedules them on its clock."""
 
 import asyncio
+from collections.abc import Iterable
 from uuid import UUID
 
 from myna.content.exams.sections import SectionPart
+from myna.exams.catalog import get_exam_content
 from myna.exams.models import ScheduledClip
 from myna.exams.progression import select_stages
-from myna.exams.stages import StageContent
+from myna.exams.stages import StageContent, split_section
 from myna.jobs import JobContext, get_job_resources
 from myna.languages import TargetLanguage
 from myna.resources import Resources
@@ -33,10 +35,24 @@ async def schedule_clips(resources: Resources, content: StageContent) -> dict[in
     return schedule
 
 
+async def _prerender_stages(resources: Resources, contents: Iterable[StageContent]) -> None:
+    for part in (part for content in contents for part in content.parts if part.script):
+        await _render_script(resources, part)
+
+
 async def prerender_exam_audio(ctx: JobContext, attempt_id: UUID) -> None:
     """Fill the clip cache. If this job is lost, each stage renders its audio when it starts."""
     resources = get_job_resources(ctx)
     async with resources.database.open_transaction() as session:
         stages = (await session.exec(select_stages(attempt_id))).all()
-    for part in (part for stage in stages for part in stage.content.parts if part.script):
-        await _render_script(resources, part)
+    await _prerender_stages(resources, (stage.content for stage in stages))
+
+
+async def prerender_mock_tests(ctx: JobContext) -> None:
+    """Fill the clip cache before the first attempt, because a Listening section takes seconds."""
+    resources = get_job_resources(ctx)
+    if not resources.settings.prerender_mock_tests:
+        return
+    for mock_test in (await get_exam_content(resources)).mock_tests.values():
+        for section in mock_test.sections.values():
+            await _prerender_stages(resources, split_section(section))

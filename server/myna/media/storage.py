@@ -10,6 +10,8 @@ from myna.tokens import TokenSigner
 
 RECORDINGS_PREFIX = "recordings"
 DEFAULT_URL_LIFETIME = timedelta(hours=1)
+# The default of three minutes outlasts the request of the app.
+RETRY_TIMEOUT = timedelta(seconds=5)
 
 
 def get_recording_prefix(user_id: UUID) -> str:
@@ -19,8 +21,11 @@ def get_recording_prefix(user_id: UUID) -> str:
 
 class MediaStorage:
     def __init__(self, location: str, token_signer: TokenSigner) -> None:
-        is_url = "://" in location
-        self._store = from_url(location) if is_url else LocalStore(Path(location), mkdir=True)
+        self._store = (
+            from_url(location, retry_config={"retry_timeout": RETRY_TIMEOUT})
+            if "://" in location
+            else LocalStore(Path(location), mkdir=True)
+        )
         self._token_signer = token_signer
 
     async def write_file(self, path: str, data: bytes) -> None:

@@ -7,6 +7,7 @@ from uuid import UUID
 from fastapi import Depends, UploadFile
 from sqlalchemy.dialects.postgresql import insert
 
+from myna.auth.sessions import open_account_transaction
 from myna.dependencies import AdaptersDep, ResourcesDep
 from myna.languages import TargetLanguage
 from myna.media.storage import get_recording_prefix
@@ -74,7 +75,6 @@ class SpeechService:
         audio_path = f"{get_recording_prefix(user.id)}/attempts/{recording.attempt_id}.mp3"
         # MP3 plays on every device, which a browser's WebM does not.
         mp3 = await self.pool.run_in_reserved_slot(encode_mp3, recording.samples)
-        await storage.write_file(audio_path, mp3)
         attempt = SpeechAttempt(
             user_id=user.id,
             id=recording.attempt_id,
@@ -84,7 +84,8 @@ class SpeechService:
             **dict(recording.result),
         )
         values = {name: getattr(attempt, name) for name in SpeechAttempt.model_fields}
-        async with self._resources.database.open_transaction() as session:
+        async with open_account_transaction(self._resources, user.id) as session:
+            await storage.write_file(audio_path, mp3)
             await session.exec(
                 insert(SpeechAttempt)
                 .values(values)

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.clock import get_current_time
@@ -23,15 +23,21 @@ def start_account_deletion(session: AsyncSession, resources: Resources, user: Us
 
 async def purge_account(ctx: JobContext, user_id: UUID) -> None:
     resources = get_job_resources(ctx)
-    # Recordings go first: after a crash, the remaining row causes another attempt.
-    await resources.media_storage.delete_files(get_recording_prefix(user_id))
     async with resources.database.open_transaction() as session:
-        # Every table with user data cascades from this row.
-        await session.exec(delete(User).where(col(User.id) == user_id))
+        # A request or another purge may hold the row's lock. The cron job then tries again.
+        if user := await session.get(User, user_id, with_for_update={"skip_locked": True}):
+            # Every table with user data cascades from this row. The cascade waits for requests
+            # that have locked one of those rows, so the listing below includes their recordings.
+            await session.delete(user)
+            await session.flush()
+            # The commit comes last: after a crash, the remaining row causes another attempt.
+            await resources.media_storage.delete_files(get_recording_prefix(user_id))
 
 
 async def enqueue_pending_purges(ctx: JobContext) -> None:
     resources = get_job_resources(ctx)
     async with resources.database.open_transaction() as session:
-        for user_id in await session.exec(select(User.id).where(col(User.deleted_at).is_not(None))):
-            enqueue_after_commit(session, resources, purge_account.__name__, user_id)
+        user_ids = await session.exec(select(User.id).where(col(User.deleted_at).is_not(None)))
+    for user_id in user_ids:
+        # This job has no fixed ID, because a killed worker leaves that ID locked for five minutes.
+        await resources.redis.enqueue_job(purge_account.__name__, user_id)

@@ -21,6 +21,7 @@ class User(SQLModel, table=True):
     # An address can register again while its deleted account still awaits the purge job.
     __table_args__ = (
         Index("ix_users_email", "email", unique=True, postgresql_where=text("deleted_at IS NULL")),
+        Index("ix_users_deleted_at", "deleted_at", postgresql_where=text("deleted_at IS NOT NULL")),
     )
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)

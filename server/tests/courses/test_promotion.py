@@ -1,9 +1,10 @@
 import pytest
 from sqlmodel import update
 
+from dev.sync_records import build_activity
 from myna.enrollments.models import Enrollment
 from tests.courses.catalog import list_modules
-from tests.sync.records import build_activity, post_sync
+from tests.sync.requests import post_sync
 
 pytestmark = pytest.mark.usefixtures("published_courses")
 

@@ -1,6 +1,7 @@
 import pytest
 from sqlmodel import col
 
+from dev.sync_records import build_card
 from myna.content.fields import strip_emphasis
 from myna.courses.models import Module
 from myna.courses.service import list_lessons
@@ -9,7 +10,7 @@ from myna.drills import selection
 from myna.drills.service import list_starter_phrases
 from myna.languages import TargetLanguage
 from myna.speech.scoring.scorer import PronunciationScorer
-from tests.sync.records import build_card, post_sync
+from tests.sync.requests import post_sync
 
 pytestmark = pytest.mark.usefixtures("published_courses")
 

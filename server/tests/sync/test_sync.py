@@ -5,8 +5,9 @@ from datetime import datetime
 import pytest
 from websockets import ConnectionClosed
 
+from dev.sync_records import build_activity, build_card
 from myna.clock import get_current_time
-from tests.sync.records import build_activity, build_card, post_sync
+from tests.sync.requests import post_sync
 
 EARLIER_CARD = build_card(updatedAt="2026-05-12T10:00:00Z", reps=1)
 LATER_CARD = build_card(updatedAt="2026-05-12T11:00:00Z", reps=2)

@@ -3,13 +3,17 @@
 import hashlib
 import json
 from collections.abc import Sequence
+from contextlib import nullcontext
 from dataclasses import dataclass
 from datetime import timedelta
+from uuid import UUID
 
 from pydantic import BaseModel
 
+from myna.auth.sessions import open_account_transaction
 from myna.content.fields import Voice
 from myna.languages import TargetLanguage
+from myna.media.storage import get_recording_prefix
 from myna.resources import Resources
 from myna.speech.audio.codecs import MP3_BIT_RATE, encode_mp3
 from myna.speech.audio.levels import compute_waveform_levels
@@ -61,21 +65,22 @@ async def get_or_create_clip(
     lines: Sequence[SpokenLine],
     language: TargetLanguage,
     speed: Speed = Speed.NORMAL,
-    prefix: str = CLIPS_PREFIX,
+    owner_id: UUID | None = None,
 ) -> Clip:
     """Return one clip of all `lines`.
 
-    For text that is private to a user, pass `get_recording_prefix(user.id)` as `prefix`, so that
-    the clip is deleted with the user's recordings.
+    For a user's private text, pass `owner_id`, so that the clip is deleted with their recordings.
     """
     storage = resources.media_storage
+    prefix = get_recording_prefix(owner_id) if owner_id else CLIPS_PREFIX
     stem = f"{prefix}/{_hash_content(lines, language, speed)}"
     if metadata := await storage.read_file(f"{stem}.json"):
         return Clip.model_validate_json(metadata)
     clip, mp3 = await resources.speech_pool.run_task(
         _render_clip, f"{stem}.mp3", lines, language, speed
     )
-    # The metadata is written last, because its presence marks the clip as complete.
-    await storage.write_file(clip.path, mp3)
-    await storage.write_file(f"{stem}.json", clip.model_dump_json().encode())
+    async with open_account_transaction(resources, owner_id) if owner_id else nullcontext():
+        # The metadata is written last, because its presence marks the clip as complete.
+        await storage.write_file(clip.path, mp3)
+        await storage.write_file(f"{stem}.json", clip.model_dump_json().encode())
     return clip

@@ -1,7 +1,9 @@
+"""Sync records as the app sends them, for tests and benchmarks."""
+
 from uuid import uuid4
 
 
-def build_card(**overrides):
+def build_card(**overrides: object) -> dict[str, object]:
     return {
         "kind": "card",
         "id": "es:la fresa",
@@ -22,7 +24,7 @@ def build_card(**overrides):
     } | overrides
 
 
-def build_activity(**overrides):
+def build_activity(**overrides: object) -> dict[str, object]:
     return {
         "kind": "activity",
         "id": str(uuid4()),
@@ -33,8 +35,3 @@ def build_activity(**overrides):
         "xp": 10,
         "localDate": "2026-05-12",
     } | overrides
-
-
-async def post_sync(learner, *records, cursor=0):
-    response = await learner.client.post("/sync", json={"cursor": cursor, "records": records})
-    return response.json()
