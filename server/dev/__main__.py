@@ -84,6 +84,7 @@ def start_isolated_server(port: int) -> None:
             _run_api(settings, "127.0.0.1", port, fixture_router)
         finally:
             worker.kill()
+            worker.join()
 
 
 if __name__ == "__main__":

@@ -1,5 +1,7 @@
 """Checks and prepares the developer's PostgreSQL and Redis."""
 
+from typing import cast
+
 import psycopg
 import redis
 from psycopg import sql
@@ -30,11 +32,17 @@ def _get_database_name(database_url: str) -> str:
     return str(conninfo_to_dict(database_url)["dbname"])
 
 
+def has_database(database_url: str) -> bool:
+    query = "SELECT 1 FROM pg_database WHERE datname = %s"
+    with connect_to_server(database_url) as connection:
+        return bool(connection.execute(query, [_get_database_name(database_url)]).fetchone())
+
+
 def create_database_if_missing(database_url: str) -> None:
+    if has_database(database_url):
+        return
     name = _get_database_name(database_url)
     with connect_to_server(database_url) as connection:
-        if connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
-            return
         statement = sql.SQL("CREATE DATABASE {} ENCODING 'UTF8' TEMPLATE template0")
         try:
             connection.execute(statement.format(sql.Identifier(name)))
@@ -60,6 +68,11 @@ def check_redis(redis_url: str) -> None:
             "Redis is unreachable or refused the login. Start `redis-server`, or set REDIS_URL to "
             f"redis://:PASSWORD@HOST. ({error})"
         ) from error
+
+
+def count_redis_keys(redis_url: str) -> int:
+    with redis.Redis.from_url(redis_url) as client:
+        return cast(int, client.dbsize())
 
 
 def flush_redis(redis_url: str) -> None:
