@@ -1,5 +1,7 @@
 """Production entry point: `uvicorn --factory myna.main:create_production_app`."""
 
+import gc
+
 from fastapi import FastAPI
 from google.auth.transport.requests import Request
 
@@ -9,6 +11,8 @@ from myna.auth.code_generator import CodeGenerator
 from myna.auth.google import GoogleCertificateVerifier
 from myna.auth.mailer import SmtpMailer, SmtpSettings
 from myna.billing.verifier import NoStoreVerifier
+from myna.content.game import get_game_levels
+from myna.exams.catalog import load_exam_content
 from myna.request_logging import RequestLoggingMiddleware, configure_logging
 from myna.settings import Settings
 from myna.speech.recognition.vosk_recognizer import VoskRecognizer
@@ -28,6 +32,10 @@ def create_production_app() -> FastAPI:
     )
     recognizer.preload_models()
     warm_up_tutor(settings.content_directory)
+    load_exam_content(settings.content_directory)
+    get_game_levels(settings.content_directory)
     app = create_app(settings, adapters)
     app.add_middleware(RequestLoggingMiddleware)
+    # A full garbage collection would otherwise stall every request while it scans this content.
+    gc.freeze()
     return app

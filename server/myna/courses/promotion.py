@@ -35,16 +35,18 @@ async def promote_enrollments(
         return
 
     await lock_user(session, user)
-    stored_query = select(Activity.id, Activity.subject_id).where(
+    replayed_query = select(Activity.id).where(
+        Activity.user_id == user.id,
+        col(Activity.id).in_(activity.id for activity in incoming_activities),
+    )
+    replayed_ids = set(await session.exec(replayed_query))
+    newly_finished_ids = {
+        activity.subject_id for activity in incoming_activities if activity.id not in replayed_ids
+    }
+    finished_query = select(Activity.subject_id).where(
         Activity.user_id == user.id, col(Activity.type).in_(LESSON_ACTIVITY_TYPES)
     )
-    lesson_ids_by_activity = dict((await session.exec(stored_query)).all())
-    newly_finished_ids = {
-        activity.subject_id
-        for activity in incoming_activities
-        if activity.id not in lesson_ids_by_activity
-    }
-    finished_ids = newly_finished_ids.union(lesson_ids_by_activity.values())
+    finished_ids = newly_finished_ids.union(await session.exec(finished_query.distinct()))
 
     for enrollment in await list_enrollments(session, user):
         # A device that was offline for long can deliver several finished levels at once.

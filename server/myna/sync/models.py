@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlmodel import Field, Index, SQLModel
+from sqlmodel import Field, Index, SQLModel, desc
 
 from myna.columns import create_enum_column, create_json_column
 from myna.languages import LocalizedText, TargetLanguage
@@ -50,7 +50,10 @@ class SyncedRow(SQLModel):
 
 class Card(SyncedRow, table=True):
     __tablename__ = "cards"
-    __table_args__ = (Index("ix_cards_version", "user_id", "version"),)
+    __table_args__ = (
+        Index("ix_cards_version", "user_id", "version"),
+        Index("ix_cards_lapses", "user_id", "target_lang", desc("lapses"), "due_at"),
+    )
 
     target_lang: TargetLanguage = Field(sa_column=create_enum_column(TargetLanguage))
     word: str
@@ -78,7 +81,10 @@ class LessonProgress(SyncedRow, table=True):
 
 class PracticedWord(SyncedRow, table=True):
     __tablename__ = "practiced_words"
-    __table_args__ = (Index("ix_practiced_words_version", "user_id", "version"),)
+    __table_args__ = (
+        Index("ix_practiced_words_version", "user_id", "version"),
+        Index("ix_practiced_words_score", "user_id", "target_lang", "score"),
+    )
 
     target_lang: TargetLanguage = Field(sa_column=create_enum_column(TargetLanguage))
     word: str
@@ -87,7 +93,10 @@ class PracticedWord(SyncedRow, table=True):
 
 class Activity(SyncedRow, table=True):
     __tablename__ = "activities"
-    __table_args__ = (Index("ix_activities_version", "user_id", "version"),)
+    __table_args__ = (
+        Index("ix_activities_version", "user_id", "version"),
+        Index("ix_activities_subject", "user_id", "type", "subject_id"),
+    )
 
     type: ActivityType = Field(sa_column=create_enum_column(ActivityType))
     target_lang: TargetLanguage = Field(sa_column=create_enum_column(TargetLanguage))
