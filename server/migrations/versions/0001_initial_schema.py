@@ -108,6 +108,13 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id"),
     )
     op.create_index(
+        "ix_users_deleted_at",
+        "users",
+        ["deleted_at"],
+        unique=False,
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
+    )
+    op.create_index(
         "ix_users_email",
         "users",
         ["email"],
@@ -161,6 +168,9 @@ def upgrade() -> None:
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
+    op.create_index(
+        "ix_activities_subject", "activities", ["user_id", "type", "subject_id"], unique=False
+    )
     op.create_index("ix_activities_version", "activities", ["user_id", "version"], unique=False)
     op.create_table(
         "cards",
@@ -197,6 +207,12 @@ def upgrade() -> None:
         sa.Column("due_at", sqlmodel.sql.sqltypes.UTCDateTime(), nullable=False),
         sa.ForeignKeyConstraint(["user_id"], ["users.id"], ondelete="CASCADE"),
         sa.PrimaryKeyConstraint("user_id", "id"),
+    )
+    op.create_index(
+        "ix_cards_lapses",
+        "cards",
+        ["user_id", "target_lang", sa.literal_column("lapses DESC"), "due_at"],
+        unique=False,
     )
     op.create_index("ix_cards_version", "cards", ["user_id", "version"], unique=False)
     op.create_table(
@@ -391,6 +407,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("user_id", "id"),
     )
     op.create_index(
+        "ix_practiced_words_score",
+        "practiced_words",
+        ["user_id", "target_lang", "score"],
+        unique=False,
+    )
+    op.create_index(
         "ix_practiced_words_version", "practiced_words", ["user_id", "version"], unique=False
     )
     op.create_table(
@@ -553,6 +575,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_purchases_user_id"), table_name="purchases")
     op.drop_table("purchases")
     op.drop_index("ix_practiced_words_version", table_name="practiced_words")
+    op.drop_index("ix_practiced_words_score", table_name="practiced_words")
     op.drop_table("practiced_words")
     op.drop_index(op.f("ix_mock_attempts_user_id"), table_name="mock_attempts")
     op.drop_index(op.f("ix_mock_attempts_due_at"), table_name="mock_attempts")
@@ -569,11 +592,18 @@ def downgrade() -> None:
     op.drop_table("enrollments")
     op.drop_table("daily_usages")
     op.drop_index("ix_cards_version", table_name="cards")
+    op.drop_index("ix_cards_lapses", table_name="cards")
     op.drop_table("cards")
     op.drop_index("ix_activities_version", table_name="activities")
+    op.drop_index("ix_activities_subject", table_name="activities")
     op.drop_table("activities")
     op.drop_index(
         "ix_users_email", table_name="users", postgresql_where=sa.text("deleted_at IS NULL")
+    )
+    op.drop_index(
+        "ix_users_deleted_at",
+        table_name="users",
+        postgresql_where=sa.text("deleted_at IS NOT NULL"),
     )
     op.drop_table("users")
     op.drop_table("sign_in_codes")
