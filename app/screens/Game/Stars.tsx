@@ -1,4 +1,4 @@
-import starIcon from '@iconify-icons/fluent/star-24-filled';
+import starIcon from '@iconify-icons/fluent/star-24-regular';
 import starPicture from '@iconify-icons/fluent-emoji-flat/star';
 import { range } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -8,7 +8,7 @@ import { Icon, Row } from '@/design-system';
 import { MAX_STAR_COUNT } from '@/domain/game';
 
 export function Star({ isEarned, size }: { isEarned: boolean; size: number }): ReactNode {
-  return <Icon icon={isEarned ? starPicture : starIcon} size={size} color="track" />;
+  return <Icon icon={isEarned ? starPicture : starIcon} size={size} color="outline" />;
 }
 
 export function Stars({ count, size }: { count: number; size: number }): ReactNode {

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
     borderColor: WHITE,
     backgroundColor: fills.lemon,
   },
-  countdown: { top: '12%', alignSelf: 'center', width: 124, height: 124, borderRadius: 62 },
+  countdown: { top: '16%', right: '10%', width: 124, height: 124, borderRadius: 62 },
   digit: { letterSpacing: 0 },
   combo: {
     top: spacing.sm,

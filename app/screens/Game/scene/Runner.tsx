@@ -11,7 +11,7 @@ import { applyOpacity, INK } from '@/design-system';
 import { GROUND_Y, OBSTACLE_X } from './geometry';
 
 const SIZE = 156;
-const STRIDE_LENGTH = 40;
+const STRIDE_LENGTH = 36;
 const MAX_LEG_DEGREES = 50;
 const BOUNCE_HEIGHT = 9;
 

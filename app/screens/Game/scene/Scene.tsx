@@ -48,7 +48,7 @@ export function Scene({ state, isStopped }: SceneProps): ReactNode {
     >
       <View style={[styles.sun, { transform: [{ scale }] }]} />
       <View style={[styles.stage, { width: width / scale, transform: [{ scale }] }]}>
-        <Scenery distance={distance} width={width / scale} />
+        <Scenery distance={distance} width={width / scale} maxHeight={height / scale} />
         {promptIndex >= walls.length - 1 && (
           <Obstacle distance={distance} stopDistance={getStopDistance(walls.length, walls.length)}>
             <GuardianArtwork width={GUARDIAN_SIZE} height={GUARDIAN_SIZE} />

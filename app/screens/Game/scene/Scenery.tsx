@@ -9,6 +9,7 @@ import Animated, {
 
 import Clouds from '@/assets/game/clouds.svg';
 import Ground from '@/assets/game/ground.svg';
+import HighClouds from '@/assets/game/high-clouds.svg';
 import Hills from '@/assets/game/hills.svg';
 import Mountains from '@/assets/game/mountains.svg';
 import Trees from '@/assets/game/trees.svg';
@@ -20,7 +21,8 @@ const TILE_STEP = STAGE_WIDTH - 1;
 
 /** From back to front. `speed` is relative to the ground. */
 const LAYERS = [
-  { Tile: Clouds, height: 200, bottom: GROUND_Y + 215, speed: 0.06 },
+  { Tile: HighClouds, height: 80, bottom: GROUND_Y + 320, speed: 0.1 },
+  { Tile: Clouds, height: 80, bottom: GROUND_Y + 200, speed: 0.06 },
   { Tile: Mountains, height: 220, bottom: GROUND_Y - 8, speed: 0.14 },
   { Tile: Hills, height: 130, bottom: GROUND_Y - 8, speed: 0.3 },
   { Tile: Trees, height: 120, bottom: GROUND_Y - 4, speed: 0.55 },
@@ -30,6 +32,8 @@ const LAYERS = [
 interface SceneryProps {
   distance: SharedValue<number>;
   width: number;
+  /** Clouds above this height are left out, because they would be behind the header. */
+  maxHeight: number;
 }
 
 type LayerProps = SceneryProps & (typeof LAYERS)[number];
@@ -53,7 +57,7 @@ function Layer({ distance, width, Tile, height, bottom, speed }: LayerProps): Re
 export const Scenery = memo(function Scenery(props: SceneryProps): ReactNode {
   return (
     <>
-      {LAYERS.map((layer) => (
+      {LAYERS.filter(({ bottom, height }) => bottom + height <= props.maxHeight).map((layer) => (
         <Layer key={layer.speed} {...props} {...layer} />
       ))}
     </>

@@ -7,7 +7,7 @@ export const GROUND_Y = 92;
 /** The left edge of an obstacle at which the runner has stopped. */
 export const OBSTACLE_X = 204;
 
-const WALL_SPACING = 320;
+const WALL_SPACING = 380;
 // The guardian is already visible behind the last wall.
 const GUARDIAN_SPACING = 96;
 

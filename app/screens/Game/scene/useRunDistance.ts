@@ -10,14 +10,15 @@ import {
 
 import type { GameStateMessage } from '@/api/generated';
 
-import { getStopDistance } from './geometry';
+import { getStopDistance, OBSTACLE_X, STAGE_WIDTH } from './geometry';
 
-const SPRINT_PIXELS_PER_MS = 0.8;
+const SPRINT_PIXELS_PER_MS = 0.6;
+const VISIBLE_DISTANCE = STAGE_WIDTH - OBSTACLE_X;
 const MIN_APPROACH_MS = 600;
 
 /**
  * Returns the distance that the runner has covered, which drives every moving part of the scene.
- * The runner sprints to a wall that broke ahead, and reaches the next one when the server says.
+ * The runner sprints until the next wall is visible, and reaches it at the server's arrival time.
  */
 export function useRunDistance(state: GameStateMessage, isMoving: boolean): SharedValue<number> {
   const stopIndex = Math.min(state.promptIndex, state.walls.length);
@@ -29,13 +30,13 @@ export function useRunDistance(state: GameStateMessage, isMoving: boolean): Shar
 
   useEffect(() => {
     if (!isMoving) return;
-    const sprintEnd = Math.max(previousStop, distance.get());
+    const sprintEnd = Math.max(distance.get(), previousStop, nextStop - VISIBLE_DISTANCE);
     const sprintMs = (sprintEnd - distance.get()) / SPRINT_PIXELS_PER_MS;
     const approachMs = Math.max(MIN_APPROACH_MS, getRemainingMs() - sprintMs);
     distance.set(
       withSequence(
         withTiming(sprintEnd, { duration: sprintMs, easing: Easing.linear }),
-        withTiming(nextStop, { duration: approachMs, easing: Easing.bezier(0.1, 0.5, 0.5, 0.7) }),
+        withTiming(nextStop, { duration: approachMs, easing: Easing.bezier(0.1, 0.3, 0.6, 0.72) }),
       ),
     );
     return () => cancelAnimation(distance);

@@ -1,0 +1,56 @@
+import { createLearner } from '../support/api';
+import { expect, openApp, test } from '../support/fixtures';
+import { GAME_LEARNER, GamePlayer, getCorrectAnswer } from '../support/game';
+import { pressButton } from '../support/lessons';
+import { launchBrowserWithMicrophone } from '../support/microphone';
+
+// Both tests mostly wait for audio, which plays in real time.
+test.describe.configure({ mode: 'parallel' });
+
+test('a solo level played by voice earns stars and starts the streak', async ({
+  page,
+  signIn,
+  t,
+}) => {
+  const player = new GamePlayer(page, t);
+  await signIn(GAME_LEARNER);
+  await player.answerQuestions(getCorrectAnswer);
+  await player.openLevelMap();
+  await player.startLevel(1, 'solo');
+  await player.waitForPhase('countdown');
+
+  await player.sayWalls();
+  await player.waitForPhase('finished');
+
+  await expect(page.getByRole('heading', { name: t('game.summary.cleared') })).toBeVisible();
+  await expect(page.getByText(t('game.goals.guardian', { value: 3, target: 3 }))).toBeVisible();
+  await expect(page.getByText(`1${t('progress.dayStreak')}`)).toBeVisible();
+  await pressButton(page, t('game.summary.map'));
+  await expect(player.getLevelButton(1)).toHaveAccessibleName(/[23] of 3 stars/);
+});
+
+test('two browsers race by voice, with live progress and a ranking', async ({
+  page,
+  signIn,
+  t,
+}) => {
+  const { browser, microphoneFile } = await launchBrowserWithMicrophone();
+  const winner = new GamePlayer(page, t);
+  const opponent = new GamePlayer(await browser.newPage(), t, microphoneFile);
+  const players = [winner, opponent];
+  const mateo = await createLearner({ ...GAME_LEARNER, displayName: 'Mateo' });
+  await Promise.all([signIn(GAME_LEARNER), openApp(opponent.page, mateo)]);
+  await winner.answerQuestions(() => '');
+  await Promise.all(players.map((player) => player.openLevelMap()));
+  await Promise.all(players.map((player) => player.startLevel(2, 'race')));
+  await winner.waitForPhase('countdown');
+
+  await Promise.all([winner.sayWalls(), opponent.sayWalls(4)]);
+  await expect(page.getByText('Mateo4/13')).toBeVisible();
+  await expect(opponent.page.getByText(t('game.race.rank', { rank: 2, total: 2 }))).toBeVisible();
+  await opponent.leaveRace();
+  await winner.skipRemainingPrompts();
+
+  await expect(page.getByRole('heading', { name: t('game.summary.won') })).toBeVisible();
+  await browser.close();
+});
