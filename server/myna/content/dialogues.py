@@ -58,6 +58,12 @@ def _validate_placeholders(line: LocalizedText) -> LocalizedText:
     return line
 
 
+def _reject_placeholders(line: LocalizedText) -> LocalizedText:
+    if placeholders := list_placeholders(line):
+        raise ValueError(f"this line cannot have placeholders: {', '.join(sorted(placeholders))}")
+    return line
+
+
 def _validate_keyword_list(keywords: str) -> str:
     for keyword in keywords.split(","):
         if not any(character.isalnum() for character in keyword):
@@ -71,7 +77,8 @@ def _validate_target_languages(keywords: dict[TargetLanguage, str]) -> dict[Targ
     return keywords
 
 
-Line = Annotated[MultilingualText, AfterValidator(_validate_placeholders)]
+Line = Annotated[MultilingualText, AfterValidator(_reject_placeholders)]
+TemplateLine = Annotated[MultilingualText, AfterValidator(_validate_placeholders)]
 KeywordList = Annotated[Text, AfterValidator(_validate_keyword_list)]
 Keywords = Annotated[dict[TargetLanguage, KeywordList], AfterValidator(_validate_target_languages)]
 
@@ -100,7 +107,7 @@ class Reaction(Trigger):
 
 class TutorQuestion(ContentModel):
     id: ContentId
-    text: Line
+    text: TemplateLine
     min_level: Level = Level.A1
     """Keeps a question in the past tense, for example, from the lower level of its range."""
     asks_for: Detail | None = None

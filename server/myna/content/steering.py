@@ -11,12 +11,13 @@ from myna.content.dialogues import (
     Keywords,
     Line,
     Reaction,
+    TemplateLine,
     Trigger,
     TutorQuestion,
 )
 from myna.content.fields import ContentId, ContentModel, MultilingualText
 
-Variants = Annotated[list[Line], Field(min_length=1)]
+Variants = Annotated[list[TemplateLine], Field(min_length=1)]
 """Used in rotation. A variant is skipped while one of its placeholders is unknown."""
 
 
@@ -31,7 +32,7 @@ class LanguageFile(ContentModel):
     translation_requests: KeywordList
     meaning_requests: KeywordList
     possible_meaning_requests: KeywordList
-    """Count only for a known word: "What is spicy?", but not "What is your job?"."""
+    """Count for one word or a known term: "What is spicy?", but not "What is your job?"."""
     grammar_requests: KeywordList
     lookup_fillers: KeywordList
     """Words around the phrase of a lookup request, such as "in Spanish"."""

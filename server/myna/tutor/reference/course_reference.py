@@ -43,8 +43,10 @@ class CourseReference:
         results = [self._get_phrase_index(language).search_phrases(query) for language in languages]
         return next((result for result in results if result.is_match), results[0])
 
-    def find_grammar_note(self, query: str, language: InterfaceLanguage) -> GrammarNote | None:
-        return self._get_grammar_index(language).find_note(query)
+    def find_grammar_note(
+        self, query: str, language: InterfaceLanguage, *, requires_heading: bool = False
+    ) -> GrammarNote | None:
+        return self._get_grammar_index(language).find_note(query, requires_heading)
 
     def _build_grammar_index(self, language: InterfaceLanguage) -> GrammarIndex:
         return GrammarIndex(self._grammar_notes, language, self._tokenizers[language])

@@ -9,7 +9,8 @@ from myna.tutor.text.tokenizer import Tokenizer
 
 STEM_LENGTH = 7
 BODY_WEIGHT = 0.6
-MIN_SCORE = 0.5
+MIN_SCORE = 0.4
+MIN_HEADING_SCORE = 0.99
 
 
 class GrammarIndex:
@@ -25,17 +26,18 @@ class GrammarIndex:
             for stem in heading | body
         )
 
-    def find_note(self, query: str) -> GrammarNote | None:
+    def find_note(self, query: str, requires_heading: bool) -> GrammarNote | None:
         weights = {
             stem: math.log(1 + len(self._notes) / max(self._note_counts[stem], 1))
             for stem in self._collect_stems([query]) - set(self._tokenizer.settings.articles)
         }
         scores = [
             sum(weights[stem] for stem in heading & weights.keys())
-            + sum(weights[stem] * BODY_WEIGHT for stem in body & weights.keys())
+            + sum(weights[stem] * BODY_WEIGHT for stem in (body - heading) & weights.keys())
             for heading, body in zip(self._headings, self._bodies, strict=True)
         ]
-        if max(scores, default=0) <= MIN_SCORE * sum(weights.values()):
+        min_score = MIN_HEADING_SCORE if requires_heading else MIN_SCORE
+        if max(scores, default=0) <= min_score * sum(weights.values()):
             return None
         return self._notes[scores.index(max(scores))]
 

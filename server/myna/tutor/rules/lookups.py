@@ -37,21 +37,31 @@ def answer_lookup(
         elif query := extract_query(request.text, tokenizer, settings.grammar_requests):
             _add_grammar_note(reply, reference.find_grammar_note(query, language))
         elif query := extract_query(request.text, tokenizer, settings.meaning_requests):
-            matches = reference.search_phrases(query, [target, interface])
-            if matches.is_match:
-                _add_meaning(reply, matches)
-            elif note := reference.find_grammar_note(query, language):
-                _add_grammar_note(reply, note)
-            else:
-                _add_meaning(reply, matches)
-                reply.add_question_translation()
+            _explain_term(reply, request, query, language, is_certain=True)
         elif query := extract_query(request.text, tokenizer, settings.possible_meaning_requests):
-            matches = reference.search_phrases(query, [target])
-            if matches.is_match:
-                _add_meaning(reply, matches)
+            _explain_term(reply, request, query, language, is_certain=len(query.split()) == 1)
         if not reply.is_empty:
             return True
     return False
+
+
+def _explain_term(
+    reply: ReplyBuilder,
+    request: TutorRequest,
+    query: str,
+    language: InterfaceLanguage,
+    is_certain: bool,
+) -> None:
+    """An unknown term is reported only when the message `is_certain` to be a lookup request."""
+    languages = [InterfaceLanguage(reply.context.target_language), reply.context.interface_language]
+    matches = request.reference.search_phrases(query, languages)
+    if matches.is_match:
+        _add_meaning(reply, matches)
+    elif note := request.reference.find_grammar_note(query, language, requires_heading=True):
+        _add_grammar_note(reply, note)
+    elif is_certain:
+        _add_meaning(reply, matches)
+        reply.add_question_translation()
 
 
 def help_with_other_language(reply: ReplyBuilder, request: TutorRequest) -> None:

@@ -53,9 +53,8 @@ class RuleBasedTutor:
 
         message = Message(request.text, self._tokenizers[language], language, self._content)
         if is_other_language(request.text, language):
-            if message.word_count >= MIN_OTHER_LANGUAGE_WORD_COUNT or not _continue_dialogue(
-                reply, message
-            ):
+            is_short = message.word_count < MIN_OTHER_LANGUAGE_WORD_COUNT
+            if not (is_short and _continue_dialogue(reply, message)):
                 help_with_other_language(reply, request)
             return reply.build_reply()
 
