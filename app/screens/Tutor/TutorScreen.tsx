@@ -5,6 +5,7 @@ import { fetchMessages } from '@/components/chat/messages';
 import { OfflineShortcuts } from '@/components/OfflineShortcuts';
 import { QueryFallback } from '@/components/QueryStates';
 import { Page } from '@/design-system';
+import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 
@@ -16,6 +17,7 @@ import { useTutorUsage } from './useTutorUsage';
 const SKELETON_HEIGHTS = [72, 48, 96, 48];
 
 function EnrollmentTutor({ enrollmentId }: { enrollmentId: string }): ReactNode {
+  const isShortWindow = useIsShortWindow();
   const usage = useTutorUsage();
   const draftState = useStoredDraft(enrollmentId);
   const threadQuery = useCachedQuery(`tutorThread:${enrollmentId}`, async (signal) => {
@@ -38,7 +40,7 @@ function EnrollmentTutor({ enrollmentId }: { enrollmentId: string }): ReactNode 
         <QueryFallback
           query={threadQuery}
           skeletonHeights={SKELETON_HEIGHTS}
-          offlineContent={<OfflineShortcuts />}
+          offlineContent={!isShortWindow && <OfflineShortcuts />}
         />
       )}
     </Page>

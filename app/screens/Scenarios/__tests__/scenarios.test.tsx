@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { ScenarioRead } from '@/api/generated';
 import { listRecords } from '@/database/records';
@@ -39,6 +39,7 @@ const FINAL_REPLY = { completedGoalIds: ['order', 'pay'], isScenarioComplete: tr
 async function startCafe() {
   const rendered = await renderScreen(ScenarioScreen, { params: { scenarioId: 'cafe' } });
   await pressTexts('Start the role-play');
+  await waitFor(() => expect(rendered.services.audioPlayer.playSound).toHaveBeenCalled());
   return rendered;
 }
 
@@ -84,6 +85,8 @@ describe('role-play', () => {
   it('checks the goal that a spoken answer completes', async () => {
     mockReply({ completedGoalIds: ['pay'] });
     const { services } = await startCafe();
+    // The window under Jest is short, so the goal list starts collapsed.
+    await pressTexts('Your goals');
 
     await completeTranscription(services, 'La cuenta.');
 

@@ -33,6 +33,11 @@ async function pressLabel(label: string) {
   await fireEventAsync.press(await screen.findByLabelText(label));
 }
 
+function mockOtherThread(text: string) {
+  apiMock.onPost('/tutor/threads/current').reply(200, { id: 'thread-2' });
+  mockMessages([buildMessage({ text })], 'thread-2');
+}
+
 async function restartOffline() {
   const { user, enrollments } = useAccountStore.getState();
   await screen.unmountAsync();
@@ -111,8 +116,7 @@ describe('conversation', () => {
   it('shows the thread of a newly active course', async () => {
     await renderScreen(TutorScreen);
     await screen.findByText(OPENING.text);
-    apiMock.onPost('/tutor/threads/current').reply(200, { id: 'thread-2' });
-    mockMessages([buildMessage({ text: 'Wo wohnst du?' })], 'thread-2');
+    mockOtherThread('Wo wohnst du?');
 
     await act(async () => storeEnrollment(buildEnrollment({ targetLang: 'de' })));
 
@@ -128,6 +132,47 @@ describe('conversation', () => {
 
     expect(await screen.findByText(OPENING.text)).toBeOnTheScreen();
     expect(await screen.findByDisplayValue('Vivo en')).toBeOnTheScreen();
+  });
+});
+
+describe('quick actions', () => {
+  it('adds the opening of a selected topic', async () => {
+    const topicOpening = buildMessage({ position: 1, text: '¿Qué comes?' });
+    apiMock.onGet('/tutor/topics').reply(200, [{ id: 'food', title: { en: 'Food' } }]);
+    apiMock.onPost(`/tutor/threads/${THREAD_ID}/topic`).reply(200, topicOpening);
+    await renderScreen(TutorScreen);
+
+    await pressTexts('Topics', 'Food');
+
+    expect(await screen.findByText(topicOpening.text)).toBeOnTheScreen();
+  });
+
+  it('replaces the thread with a new conversation', async () => {
+    apiMock.onPost('/tutor/threads').reply(200);
+    await renderScreen(TutorScreen);
+    await pressTexts('Topics', 'New conversation');
+    mockOtherThread('¿Qué comes?');
+
+    await pressTexts('Start over');
+
+    await screen.findByText('¿Qué comes?');
+    expect(screen.queryByText(OPENING.text)).toBeNull();
+  });
+
+  it('appends a found phrase to the draft', async () => {
+    const example = { text: 'Vivo en el campo.', translation: null };
+    const phrases = [{ text: 'el campo', meaning: 'countryside', example, audioUrl: '/a.mp3' }];
+    apiMock.onPost('/tutor/phrases').reply(200, { isMatch: true, phrases });
+    const { services } = await renderScreen(TutorScreen);
+    await typeMessage('Vivo en');
+    await pressTexts('How do I say…');
+    await fireEventAsync.changeText(screen.getByLabelText(/word or phrase/), 'countryside');
+    await pressLabel('Look it up');
+    await waitFor(() => expect(services.audioPlayer.playSound).toHaveBeenCalled());
+
+    await pressTexts('Use in my message');
+
+    expect(await screen.findByLabelText('Your message')).toHaveDisplayValue('Vivo en el campo');
   });
 });
 
