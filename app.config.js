@@ -1,7 +1,17 @@
 const path = require('node:path');
 
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const APPLICATION_ID = 'app.myna.tutor';
 const BRAND_COLOR = '#5CCBFF';
+
+/** Reminders are local, and Apple grants the push entitlement only to a paid developer team. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
 
 /** @type {(context: import('expo/config').ConfigContext) => import('expo/config').ExpoConfig} */
 module.exports = ({ projectRoot }) => {
@@ -28,7 +38,10 @@ module.exports = ({ projectRoot }) => {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleAllowMixedLocalizations: true },
+      infoPlist: {
+        CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: APPLICATION_ID,
@@ -37,12 +50,16 @@ module.exports = ({ projectRoot }) => {
         backgroundColor: BRAND_COLOR,
       },
       blockedPermissions: [
+        'android.permission.ACCESS_WIFI_STATE',
         'android.permission.READ_EXTERNAL_STORAGE',
         'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'com.google.android.c2dm.permission.RECEIVE',
       ],
     },
     plugins: [
+      // Plugins apply their changes in reverse order, so this one follows expo-notifications.
+      withoutPushEntitlement,
       [
         'expo-audio',
         { microphonePermission: permissionTexts.en.microphone, enableBackgroundPlayback: false },
