@@ -34,9 +34,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// No test inspects the paths of an icon, which are slow to render and to search through.
+jest.mock('react-native-svg', () => ({
+  ...jest.requireActual('react-native-svg'),
+  __esModule: true,
+  SvgXml: 'SvgXml',
+}));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
-Object.assign(globalThis, { WebSocket: FakeWebSocket });
+Object.assign(globalThis, {
+  // Jest's global ArrayBuffer comes from another realm than the buffer of a typed array.
+  ArrayBuffer: new Int16Array().buffer.constructor,
+  WebSocket: FakeWebSocket,
+});
 configure({ asyncUtilTimeout: 10_000 });
 configureApiClient(API_URL);
 notifyManager.setNotifyFunction((notify) => act(notify));

@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { delay } from 'es-toolkit';
 
 import type { SpeechAttemptRead, SpeechClipRead } from '@/api/generated';
 import type { StartMessage } from '@/api/SpeechStream';
 import { SAMPLE_RATE } from '@/domain/audio';
 import { splitWords } from '@/domain/pronunciation';
+import { RELEASE_DELAY_MS } from '@/hooks/speech/useHoldToRecord';
 import { waitForAbort } from '@/services/abortSignal';
 import type { Microphone, MicrophonePermission } from '@/services/microphone';
 import type { Services } from '@/services/types';
@@ -66,6 +68,7 @@ export async function pressRecordButton(label: Label = RECORD_BUTTON_LABEL): Pro
 
 export async function releaseRecordButton(label: Label = RECORD_BUTTON_LABEL): Promise<void> {
   await fireEventAsync(screen.getByRole('button', { name: label }), 'responderRelease');
+  await act(() => delay(RELEASE_DELAY_MS));
 }
 
 export async function recordUtterance(services: Services, label?: Label): Promise<void> {

@@ -1,16 +1,21 @@
 import { once } from 'es-toolkit';
-import { createAudioPlayer } from 'expo-audio';
+import { type AudioStatus, createAudioPlayer } from 'expo-audio';
 
 import { waitForAbort } from './abortSignal';
 import { enablePlaybackMode } from './audioSession';
 
 export const POSITION_INTERVAL_MS = 40;
 
+// iOS can report the pause at the end of a sound before it reports didJustFinish.
+const END_TOLERANCE_SECONDS = 0.1;
+
 export interface SoundOptions {
   rate: number;
   startSeconds: number;
   endSeconds: number;
   onPosition: (seconds: number) => void;
+  /** Called when the system pauses the sound, as it does for a call or unplugged headphones. */
+  onInterruption: () => void;
   signal: AbortSignal;
 }
 
@@ -20,7 +25,7 @@ export interface AudioPlayer {
 }
 
 export const nativeAudioPlayer: AudioPlayer = {
-  async playSound(uri, { rate, startSeconds, endSeconds, onPosition, signal }) {
+  async playSound(uri, { rate, startSeconds, endSeconds, onPosition, onInterruption, signal }) {
     await enablePlaybackMode();
     if (signal.aborted) return;
 
@@ -38,10 +43,19 @@ export const nativeAudioPlayer: AudioPlayer = {
     }
     const completion = new Promise<void>((resolve, reject) => {
       const startPlayerOnce = once(() => void startPlayer().catch(reject));
+      let hasPlayed = false;
+
+      function handlePause({ currentTime, duration }: AudioStatus): void {
+        if (duration - currentTime <= END_TOLERANCE_SECONDS) resolve();
+        else onInterruption();
+      }
+
       player.addListener('playbackStatusUpdate', (status) => {
+        hasPlayed ||= status.playing;
         if (status.error) reject(new Error(`playback failed with error=${status.error}`));
         else if (status.didJustFinish || status.currentTime >= endSeconds) resolve();
         else if (status.playing) onPosition(status.currentTime);
+        else if (hasPlayed && status.timeControlStatus === 'paused') handlePause(status);
         else if (status.isLoaded) startPlayerOnce();
       });
       if (player.isLoaded) startPlayerOnce();

@@ -1,7 +1,13 @@
+import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { resolveApiUrl } from '@/api/client';
-import { createSpeechClip, type SpeechClipCreate, type SpeechClipRead } from '@/api/generated';
+import {
+  createSpeechClip,
+  type SpeechClipCreate,
+  type SpeechClipRead,
+  type TargetLanguage,
+} from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
 import { findDownloadedClip } from '@/database/downloadedContent';
 import { stripEmphasis } from '@/domain/emphasis';
@@ -9,6 +15,7 @@ import { useServices } from '@/services/context';
 
 import { useActiveEnrollment } from '../useAccount';
 import { useDatabase } from '../useDatabase';
+import { useIsOnline } from '../useIsOnline';
 
 export const SLOW_PLAYBACK_RATE = 0.75;
 // Shorter than the lifetime of a clip's signed URL.
@@ -30,6 +37,14 @@ function resolveClip(source: UrlSource): Clip {
   return { ...source, uri: resolveApiUrl(source.audioUrl), rate: 1 };
 }
 
+function createClipRequest(
+  source: TextSource,
+  courseLanguage: TargetLanguage,
+): Required<SpeechClipCreate> {
+  const { text, targetLang = courseLanguage, voice = 'female', speed = 'normal' } = source;
+  return { text: stripEmphasis(text), targetLang, voice, speed };
+}
+
 function fetchClip(body: SpeechClipCreate): Promise<SpeechClipRead> {
   return queryClient.fetchQuery({
     queryKey: ['speechClip', body],
@@ -48,8 +63,7 @@ export function useClipLoader(): (source: AudioSource) => Promise<Clip> {
     async (source) => {
       if ('audioUrl' in source) return resolveClip(source);
 
-      const { targetLang = courseLanguage, voice = 'female', speed = 'normal' } = source;
-      const text = stripEmphasis(source.text);
+      const { text, targetLang, voice, speed } = createClipRequest(source, courseLanguage);
       const downloadedClip = await database.read((connection) =>
         findDownloadedClip(connection, targetLang, voice, text),
       );
@@ -61,4 +75,25 @@ export function useClipLoader(): (source: AudioSource) => Promise<Clip> {
     },
     [courseLanguage, database, files],
   );
+}
+
+/** Returns false while the device is offline and no downloaded pack holds `source`. */
+export function useIsClipAvailable(source: AudioSource): boolean {
+  const database = useDatabase();
+  const isOnline = useIsOnline();
+  const courseLanguage = useActiveEnrollment().targetLang;
+  const { data: isDownloaded = true } = useQuery({
+    queryKey: ['isClipDownloaded', courseLanguage, source],
+    async queryFn() {
+      if ('audioUrl' in source) return false;
+      const { text, targetLang, voice } = createClipRequest(source, courseLanguage);
+      const clip = await database.read((connection) =>
+        findDownloadedClip(connection, targetLang, voice, text),
+      );
+      return clip !== null;
+    },
+    enabled: !isOnline,
+    gcTime: 0,
+  });
+  return isOnline || isDownloaded;
 }

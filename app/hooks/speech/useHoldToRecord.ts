@@ -1,3 +1,5 @@
+import { debounce } from 'es-toolkit';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
@@ -5,6 +7,9 @@ import { useServices } from '@/services/context';
 
 import { useMicrophonePermission } from './useMicrophonePermission';
 import type { Recorder } from './useRecorder';
+
+// Closing the microphone discards its last, partly filled buffer, which holds the last syllable.
+export const RELEASE_DELAY_MS = 150;
 
 interface HoldToRecordOptions {
   recorder: Recorder;
@@ -23,16 +28,21 @@ export function useHoldToRecord(options: HoldToRecordOptions): ViewProps {
   const permission = useMicrophonePermission();
   const isActive = recorder.status === 'starting' || recorder.status === 'recording';
   const isEnabled = isActive || (!isDisabled && recorder.status === 'idle');
+  const { stopRecording } = recorder;
+  const scheduleStop = useMemo(
+    () =>
+      debounce(() => {
+        stopRecording();
+        haptics.playPattern('tap');
+      }, RELEASE_DELAY_MS),
+    [haptics, stopRecording],
+  );
 
   function startRecording(): void {
     if (permission.status === 'denied') return onPermissionDenied();
     haptics.playPattern('tap');
+    scheduleStop.cancel();
     recorder.startRecording();
-  }
-
-  function stopRecording(): void {
-    recorder.stopRecording();
-    if (isActive) haptics.playPattern('tap');
   }
 
   function toggleRecording(): void {
@@ -57,7 +67,7 @@ export function useHoldToRecord(options: HoldToRecordOptions): ViewProps {
       // On Android, true keeps an enclosing scroll view from taking the touch.
       return true;
     },
-    onResponderRelease: stopRecording,
+    onResponderRelease: () => scheduleStop(),
     onResponderTerminate: stopRecording,
   };
 }

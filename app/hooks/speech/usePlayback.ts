@@ -1,9 +1,10 @@
 import { onlineManager } from '@tanstack/react-query';
 import { useCallback, useRef, useState } from 'react';
 
-import { ApiError } from '@/api/errors';
+import { i18n } from '@/i18n';
 import { showErrorToast } from '@/i18n/errorMessages';
 import { useServices } from '@/services/context';
+import { showToast } from '@/stores/toast';
 
 import { acquireAudioFocus } from './audioFocus';
 import { useAudioInterruptions } from './useAudioInterruptions';
@@ -32,12 +33,19 @@ export interface Playback {
   stopAudio: () => void;
 }
 
+function showPlaybackError(error: unknown): void {
+  if (onlineManager.isOnline()) showErrorToast(error);
+  else showToast(i18n.t('speech.offlineAudio'), 'danger');
+}
+
 export function usePlayback(): Playback {
   const { audioPlayer } = useServices();
   const loadClip = useClipLoader();
   const controllerRef = useRef<AbortController>(null);
   const [status, setStatus] = useState<Playback['status']>('idle');
   const [activeIndex, setActiveIndex] = useState<number | null>(null);
+
+  const stopAudio = useCallback(() => controllerRef.current?.abort(), []);
 
   const playSequence = useCallback(
     async (sources: AudioSource[], options: PlaybackOptions, signal: AbortSignal) => {
@@ -52,11 +60,12 @@ export function usePlayback(): Playback {
           startSeconds: index === startAt?.index ? startAt.seconds : (clip.startSeconds ?? 0),
           endSeconds: clip.endSeconds ?? Infinity,
           onPosition: (seconds) => onPosition?.(seconds, index),
+          onInterruption: stopAudio,
           signal,
         });
       }
     },
-    [audioPlayer, loadClip],
+    [audioPlayer, loadClip, stopAudio],
   );
 
   const playAudio = useCallback<Playback['playAudio']>(
@@ -75,9 +84,7 @@ export function usePlayback(): Playback {
         await playSequence([sources].flat(), options, signal);
         return !signal.aborted;
       } catch (error) {
-        if (!signal.aborted && !options.isAutomatic) {
-          showErrorToast(onlineManager.isOnline() ? error : new ApiError('offline'));
-        }
+        if (!signal.aborted && !options.isAutomatic) showPlaybackError(error);
         return false;
       } finally {
         controller.abort();
@@ -86,7 +93,6 @@ export function usePlayback(): Playback {
     [playSequence],
   );
 
-  const stopAudio = useCallback(() => controllerRef.current?.abort(), []);
   useAudioInterruptions(stopAudio, stopAudio);
 
   return { status, activeIndex, playAudio, stopAudio };

@@ -25,15 +25,17 @@ function emitStatus(status: Partial<AudioStatus>) {
 async function startSegment() {
   const controller = new AbortController();
   const onPosition = jest.fn();
+  const onInterruption = jest.fn();
   const completion = nativeAudioPlayer.playSound('file:///clip.mp3', {
     rate: 0.75,
     startSeconds: 1,
     endSeconds: 2,
     onPosition,
+    onInterruption,
     signal: controller.signal,
   });
   await waitFor(() => emitStatus({ isLoaded: true }));
-  return { controller, onPosition, completion };
+  return { controller, onPosition, onInterruption, completion };
 }
 
 beforeEach(() => jest.clearAllMocks());
@@ -69,6 +71,22 @@ it.each([{ didJustFinish: true }, { currentTime: 2 }])(
     await completion;
 
     expect(mockPlayer.release).toHaveBeenCalledTimes(1);
+  },
+);
+
+it.each([
+  { timeControlStatus: 'paused', duration: 3, expectedCount: 1 },
+  { timeControlStatus: 'paused', duration: 1.5, expectedCount: 0 },
+  { timeControlStatus: 'waitingToPlayAtSpecifiedRate', duration: 3, expectedCount: 0 },
+])(
+  'reports $expectedCount interruptions for $timeControlStatus at 1.5 of $duration s',
+  async ({ expectedCount, ...status }) => {
+    const { onInterruption } = await startSegment();
+    emitStatus({ playing: true });
+
+    emitStatus({ ...status, playing: false, currentTime: 1.5 });
+
+    expect(onInterruption).toHaveBeenCalledTimes(expectedCount);
   },
 );
 

@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { setAudioModeAsync } from 'expo-audio';
 
-import { createNativeMicrophone } from '../microphone';
+import { createNativeMicrophone, STALL_TIMEOUT_MS } from '../microphone';
 
 const mockStream = {
   addListener: jest.fn(),
@@ -30,9 +30,12 @@ function startCapture(microphone = createNativeMicrophone()) {
 }
 
 beforeEach(() => {
+  jest.useFakeTimers();
   jest.clearAllMocks();
   mockStream.addListener.mockReturnValue({ remove: jest.fn() });
 });
+
+afterEach(() => jest.useRealTimers());
 
 it('converts a buffer with another sample rate', async () => {
   const { onChunk } = startCapture();
@@ -60,6 +63,14 @@ it('restores playback mode when the stream fails to start', async () => {
   await expect(startCapture().completion).rejects.toThrow('microphone is busy');
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(PLAYBACK_MODE);
+});
+
+it('rejects when the stream stops delivering audio', async () => {
+  const failure = startCapture().completion.catch((error: Error) => error.message);
+
+  await jest.advanceTimersByTimeAsync(STALL_TIMEOUT_MS);
+
+  expect(await failure).toMatch('no audio');
 });
 
 it('starts a stream only after the previous one has stopped', async () => {

@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
@@ -8,6 +9,7 @@ import { waitForAbort } from '@/services/abortSignal';
 import type { SoundOptions } from '@/services/audioPlayer';
 import { API_URL, apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { installTestPack } from '@testing/downloads';
+import { pressButton } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import {
   buildSpeechAttempt,
@@ -30,11 +32,12 @@ const onFinish = jest.fn();
 const playSound = jest.fn((_: string, { signal }: SoundOptions) => waitForAbort(signal));
 const WITH_ENDLESS_SOUNDS = { services: { audioPlayer: { playSound } } };
 
-async function pressButton(name: string) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
-
 beforeEach(() => jest.clearAllMocks());
+
+afterEach(() => {
+  jest.useRealTimers();
+  act(() => onlineManager.setOnline(true));
+});
 
 describe('playback', () => {
   it('requests a clip without emphasis markers', async () => {
@@ -75,6 +78,25 @@ describe('playback', () => {
     await pressButton('Listen');
 
     expect(await screen.findByText(/Needs internet/)).toBeOnTheScreen();
+  });
+
+  it('marks a clip that is not downloaded while offline', async () => {
+    onlineManager.setOnline(false);
+
+    await renderScreen(() => <SpeakButton source={{ text: 'hola' }} />);
+
+    expect(await screen.findByHintText(/^Needs internet/)).toBeOnTheScreen();
+  });
+
+  it('pauses a dialogue that the system interrupts', async () => {
+    const lines = [{ audioUrl: '/1' }, { audioUrl: '/2' }];
+    await renderScreen(() => <ClipPlayer source={lines} />, WITH_ENDLESS_SOUNDS);
+    await pressButton('Play');
+
+    await act(async () => playSound.mock.lastCall?.[1].onInterruption());
+
+    expect(screen.getByLabelText('Play')).toBeOnTheScreen();
+    expect(playSound).toHaveBeenCalledTimes(1);
   });
 
   it('plays the lines of a dialogue in order', async () => {
@@ -135,6 +157,17 @@ describe('recording', () => {
     await emitSamples(services, 2);
 
     expect(screen.getByText('0:02')).toBeOnTheScreen();
+  });
+
+  it('includes the buffer that arrives just after the release', async () => {
+    jest.useFakeTimers();
+    const services = await startRecording();
+    await emitSamples(services, 1);
+
+    await fireEventAsync(screen.getByLabelText('Hold to speak'), 'responderRelease');
+    await emitSamples(services, 0.1);
+
+    await waitFor(() => expect(onFinish.mock.lastCall[0]).toHaveLength(17_600));
   });
 
   it('finishes at exactly maxDurationSeconds', async () => {
