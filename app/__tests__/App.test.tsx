@@ -1,15 +1,17 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, renderAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { subDays } from 'date-fns';
 
 import { App } from '@/App';
 import { recordActivity } from '@/database/activities';
 import { hasPendingRecords } from '@/database/records';
 import { getLocalDatabase } from '@/hooks/useDatabase';
+import { useAccountStore } from '@/stores/account';
 import { updateProfile } from '@/sync/account';
 import { apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { buildEnrollment, buildEntitlement, buildToken, buildUser } from '@testing/builders';
 import { FakeWebSocket } from '@testing/FakeWebSocket';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import { createTestServices } from '@testing/services';
 import { createInMemorySqlite } from '@testing/sqlite';
@@ -119,6 +121,24 @@ describe('after the sync at launch', () => {
     );
   });
 
+  it('does not read the account again for a new record or its notice', async () => {
+    await device.finishQuiz();
+    await waitForSyncCount(2);
+
+    FakeWebSocket.getLatest('/sync/notices').emitMessage({ type: 'changed' });
+
+    await waitForSyncCount(3);
+    expect(apiMock.history.filter(({ url }) => url === '/entitlement')).toHaveLength(1);
+  });
+
+  it('reverts a profile change that the server refuses', async () => {
+    apiMock.onPatch('/me').reply(422, buildErrorResponse('invalid_request'));
+
+    act(() => updateProfile({ displayName: 'Refused' }));
+
+    await waitFor(() => expect(useAccountStore.getState().user?.displayName).toBe('Emma'));
+  });
+
   it('uploads a profile change', async () => {
     act(() => updateProfile({ theme: 'dark' }));
 
@@ -150,7 +170,7 @@ it('recovers from a render error on retry', async () => {
   });
 
   isBroken = false;
-  await userEvent.press(screen.getByText('Try again'));
+  await pressTexts('Try again');
 
   expect(screen.queryByText('Try again')).toBeNull();
   consoleError.mockRestore();

@@ -24,3 +24,12 @@ export async function getActivitySummary(
   }));
   return summarizeActivities(days, today);
 }
+
+/** Activities are append-only, so this value changes exactly when one is added. */
+export async function getLastActivityRowId(connection: SqlConnection): Promise<number> {
+  const row = await connection.getFirstAsync<{ rowId: number | null }>(
+    'SELECT max(rowid) AS rowId FROM activities',
+    [],
+  );
+  return row?.rowId ?? 0;
+}

@@ -1,14 +1,25 @@
 import { create } from 'zustand';
 
 interface SyncState {
-  /** The scheduler syncs whenever this increases. */
+  /** The scheduler syncs the records whenever this increases. */
   requestCount: number;
+  /** True when the next sync also includes the account, which takes three more requests. */
+  isAccountRequested: boolean;
   /** The failure of the last sync, or null after a success. */
   error: Error | null;
 }
 
-export const useSyncStore = create<SyncState>(() => ({ requestCount: 0, error: null }));
+export const useSyncStore = create<SyncState>(() => ({
+  requestCount: 0,
+  isAccountRequested: false,
+  error: null,
+}));
+
+export function requestRecordSync(): void {
+  useSyncStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1, error: null }));
+}
 
 export function requestSync(): void {
-  useSyncStore.setState(({ requestCount }) => ({ requestCount: requestCount + 1, error: null }));
+  useSyncStore.setState({ isAccountRequested: true });
+  requestRecordSync();
 }

@@ -1,6 +1,7 @@
 import { pick } from 'es-toolkit';
 import { getCalendars } from 'expo-localization';
 
+import { getErrorCode } from '@/api/errors';
 import {
   createEnrollment,
   type EnrollmentRead,
@@ -43,9 +44,15 @@ async function pushTimezone(storedTimezone: string, signal: AbortSignal): Promis
   await updateUser({ body: { timezone }, signal, throwOnError: false });
 }
 
+/** A change that the server refuses is dropped, because it would block every later sync. */
+function ignoreInvalidRequest(error: unknown): void {
+  if (getErrorCode(error) !== 'invalid_request') throw error;
+}
+
 async function pushAccountChanges(signal: AbortSignal): Promise<void> {
   const { pendingUserUpdate, pendingCourseSwitch } = useAccountStore.getState();
-  if (pendingUserUpdate) await updateUser({ body: pendingUserUpdate, signal });
+  if (pendingUserUpdate)
+    await updateUser({ body: pendingUserUpdate, signal }).catch(ignoreInvalidRequest);
   if (pendingCourseSwitch) await createEnrollment({ body: pendingCourseSwitch, signal });
   // A change made during the requests stays pending.
   useAccountStore.setState((state) => ({

@@ -7,7 +7,7 @@ import type { LocalDatabase } from '@/database/LocalDatabase';
 import { hasPendingRecords } from '@/database/records';
 import type { Services } from '@/services/types';
 import { hasPendingAccountChanges, useAccountStore } from '@/stores/account';
-import { requestSync, useSyncStore } from '@/stores/sync';
+import { requestRecordSync, requestSync, useSyncStore } from '@/stores/sync';
 
 import { syncAccount } from './account';
 import { subscribeToNotices } from './notices';
@@ -17,23 +17,29 @@ import { endSession, eraseAccount, renewTokenIfDue } from './session';
 
 const CHANGE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 15_000;
+const ACCOUNT_REFRESH_DELAY_MS = 60_000;
 
 /** Requests a sync on reconnect, on foreground, after a local change and on a server notice. */
 function subscribeToTriggers(database: LocalDatabase, signal: AbortSignal): (() => void)[] {
   async function requestSyncIfPending(): Promise<void> {
-    const isPending =
-      hasPendingAccountChanges(useAccountStore.getState()) ||
-      (await database.read(hasPendingRecords));
-    if (isPending) requestSync();
+    if (hasPendingAccountChanges(useAccountStore.getState())) requestSync();
+    else if (await database.read(hasPendingRecords)) requestRecordSync();
   }
   const handleChange = debounce(requestSyncIfPending, CHANGE_DELAY_MS, { signal });
+
+  // Most notices follow this device's own upload, so the account is read once after the last.
+  const scheduleAccountRefresh = debounce(requestSync, ACCOUNT_REFRESH_DELAY_MS, { signal });
+  function handleNotice(): void {
+    requestRecordSync();
+    scheduleAccountRefresh();
+  }
 
   return [
     onlineManager.subscribe((isOnline) => isOnline && requestSync()),
     focusManager.subscribe((isFocused) => isFocused && requestSync()),
     database.addChangeListener(handleChange),
     useAccountStore.subscribe(handleChange),
-    subscribeToNotices(requestSync),
+    subscribeToNotices(handleNotice),
   ];
 }
 
@@ -46,13 +52,15 @@ export function startSyncScheduler(services: Services, database: LocalDatabase):
   let isSyncing = false;
 
   async function syncOnce(): Promise<void> {
+    const { isAccountRequested } = useSyncStore.getState();
+    useSyncStore.setState({ isAccountRequested: false });
     scheduleRetry.cancel();
     await renewTokenIfDue(signal);
     // After sign-in, the app opens as soon as the account is loaded, however many records follow.
     if (!useAccountStore.getState().entitlement) await syncAccount(signal);
     await syncRecords(database, async (body) => (await exchangeRecords({ body, signal })).data);
     // The account follows the records, because a finished lesson can raise the enrollment's level.
-    await syncAccount(signal);
+    if (isAccountRequested) await syncAccount(signal);
   }
 
   async function handleFailure(error: Error): Promise<void> {
@@ -60,7 +68,7 @@ export function startSyncScheduler(services: Services, database: LocalDatabase):
     const code = getErrorCode(error);
     if (code === 'account_deleted') return eraseAccount(services, database);
     if (code === 'unauthorized') return endSession();
-    useSyncStore.setState({ error });
+    useSyncStore.setState({ error, isAccountRequested: true });
     scheduleRetry();
   }
 

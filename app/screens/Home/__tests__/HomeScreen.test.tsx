@@ -8,7 +8,7 @@ import { getLocalDate } from '@/domain/activities';
 import { apiMock } from '@testing/apiMock';
 import { buildModule } from '@testing/downloads';
 import { pressTexts } from '@testing/interactions';
-import { buildActivity } from '@testing/records';
+import { buildActivity, buildCard } from '@testing/records';
 import { renderScreen } from '@testing/renderScreen';
 
 import { getGreeting } from '../greetings';
@@ -40,6 +40,33 @@ it('acceptance check 10: a streak of 5 shows as 0 after a missed day', async () 
   await renderHome(buildLessonActivities([6, 5, 4, 3, 2]));
 
   expect(await screen.findByText('0 days')).toBeOnTheScreen();
+});
+
+it('updates the streak after a new activity', async () => {
+  const { database } = await renderHome(buildLessonActivities([2, 1]));
+  await screen.findByText('2 days');
+
+  await database.write((connection) =>
+    recordActivity(connection, { type: 'lesson', targetLang: 'es' }),
+  );
+
+  expect(await screen.findByText('3 days')).toBeOnTheScreen();
+});
+
+it('does not summarize the activities again after another write', async () => {
+  const { database } = await renderHome([]);
+  await screen.findByText('0 days');
+  const getAllAsync = await database.read(async (connection) =>
+    jest.spyOn(connection, 'getAllAsync'),
+  );
+
+  await database.write((connection) => storeServerRecords(connection, [buildCard()]));
+
+  await screen.findByText(/^1 card/);
+  expect(getAllAsync).not.toHaveBeenCalledWith(
+    expect.stringContaining('sum(xp)'),
+    expect.anything(),
+  );
 });
 
 it('opens the first lesson of the start module', async () => {
