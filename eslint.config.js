@@ -21,6 +21,22 @@ const layerZones = LAYERS.flatMap((directories, layerIndex) =>
     })),
 );
 
+/** Chromium and Node have these, so only a phone would fail. */
+const UNSUPPORTED_PROPERTIES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['formatRange', 'formatToParts', 'fromAsync', 'groupBy', 'throwIfAborted', 'toSorted'].map(
+    (property) => ({ property }),
+  ),
+  { object: 'crypto' },
+].map((restriction) => ({ ...restriction, message: 'React Native does not reliably provide it.' }));
+
 module.exports = defineConfig([
   globalIgnores(['**/generated', '**/dist', '**/.expo', 'server', 'test-results']),
   expoConfig,
@@ -54,6 +70,7 @@ module.exports = defineConfig([
     files: ['index.tsx', 'app/**/*.{ts,tsx}'],
     ignores: ['**/__tests__/**'],
     rules: {
+      'no-restricted-properties': ['error', ...UNSUPPORTED_PROPERTIES],
       'import/no-restricted-paths': [
         'error',
         {

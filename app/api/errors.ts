@@ -4,6 +4,14 @@ import type { ErrorResponse } from './generated';
 
 export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unknown';
 
+const TRANSIENT_CODES: ErrorCode[] = [
+  'offline',
+  'timeout',
+  'service_unavailable',
+  'speech_busy',
+  'rate_limit_exceeded',
+];
+
 /** A failure that did not come through axios, such as a closed socket or a failed download. */
 export class ApiError extends Error {
   constructor(readonly code: ErrorCode) {
@@ -18,4 +26,9 @@ export function getErrorCode(error: unknown): ErrorCode {
   return error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT
     ? 'timeout'
     : 'offline';
+}
+
+/** True when sending the same request again can succeed. */
+export function isTransientError(error: unknown): boolean {
+  return TRANSIENT_CODES.includes(getErrorCode(error));
 }

@@ -47,6 +47,8 @@ export function openSocket<ServerMessage, ClientMessage = never>(
       flushFrames();
     },
     close() {
+      // Android ignores the closing of a socket that is still connecting, and opens it later.
+      socket.onopen = () => socket.close();
       socket.onmessage = null;
       socket.onclose = null;
       socket.close();

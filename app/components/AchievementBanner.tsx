@@ -2,10 +2,19 @@ import dismissIcon from '@iconify-icons/fluent/dismiss-24-filled';
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { dequeueNewAchievements } from '@/database/achievements';
-import { Card, Column, Entrance, IconButton, spacing, Text, Touchable } from '@/design-system';
+import {
+  Card,
+  Column,
+  Entrance,
+  IconButton,
+  spacing,
+  Text,
+  Touchable,
+  useAnnouncement,
+} from '@/design-system';
 import { useLocalMutation } from '@/hooks/useDatabase';
 import { useServices } from '@/services/context';
 
@@ -23,11 +32,10 @@ export function AchievementBanner(): ReactNode {
   const titles = achievements
     .map(({ code }) => t(`progress.achievements.titles.${code}`))
     .join(' · ');
+  useAnnouncement(titles && `${heading}: ${titles}`);
   useEffect(() => {
-    if (!titles) return;
-    haptics.playPattern('success');
-    AccessibilityInfo.announceForAccessibility(`${heading}: ${titles}`);
-  }, [haptics, heading, titles]);
+    if (titles) haptics.playPattern('success');
+  }, [haptics, titles]);
 
   if (!titles) return null;
   return (

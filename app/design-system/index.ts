@@ -1,3 +1,4 @@
+export { AlertText } from './components/AlertText';
 export { Badge } from './components/Badge';
 export { BottomPanel } from './components/BottomPanel';
 export { Button, IconButton, Spinner } from './components/Button';
@@ -23,6 +24,7 @@ export { TabBar } from './components/TabBar';
 export { MAX_FONT_SCALE, Span, Text, type TextProps } from './components/Text';
 export { TextField } from './components/TextField';
 export { Touchable } from './components/Touchable';
+export { useAnnouncement } from './components/useAnnouncement';
 export { TAB_BAR_HEIGHT, useBottomInset } from './components/useBottomInset';
 export { durationsMs, SPRING } from './primitives/motion';
 export {

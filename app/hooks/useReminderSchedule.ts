@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { showErrorToast } from '@/i18n/errorMessages';
 import { useServices } from '@/services/context';
 import { useAccountStore } from '@/stores/account';
 
@@ -12,11 +13,17 @@ export function useReminderSchedule(): void {
   const reminderTime = useAccountStore((state) => state.user?.reminderTime ?? null);
 
   useEffect(() => {
+    let isCurrent = true;
     async function updateSchedule(): Promise<void> {
-      if (reminderTime && (await reminders.requestPermission()))
-        await reminders.schedule(reminderTime);
+      const isEnabled = reminderTime !== null && (await reminders.requestPermission());
+      // The learner may have signed out while the permission was requested.
+      if (!isCurrent) return;
+      if (isEnabled) await reminders.schedule(reminderTime);
       else await reminders.cancel();
     }
-    void updateSchedule();
+    updateSchedule().catch(showErrorToast);
+    return () => {
+      isCurrent = false;
+    };
   }, [reminders, reminderTime, uiLanguage]);
 }

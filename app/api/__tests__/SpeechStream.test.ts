@@ -3,9 +3,6 @@ import { getSpeechSocket } from '@testing/speech';
 
 import { FINAL_RESULT_TIMEOUT_MS, SpeechStream } from '../SpeechStream';
 
-// Jest's global ArrayBuffer comes from another realm than the buffer of a typed array.
-Object.assign(globalThis, { ArrayBuffer: new Int16Array().buffer.constructor });
-
 const PARTIAL_RESULT = { type: 'partialTranscript', utteranceId: 'current', transcript: 'ho' };
 const FINAL_RESULT = { type: 'finalTranscript', utteranceId: 'current', transcript: 'hola' };
 

@@ -1,12 +1,21 @@
 import checkmarkIcon from '@iconify-icons/fluent/checkmark-24-filled';
 import dismissIcon from '@iconify-icons/fluent/dismiss-24-filled';
 import { compact } from 'es-toolkit';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { TargetLanguage } from '@/api/generated';
-import { BottomPanel, Button, Column, Entrance, IconTile, Row, Text } from '@/design-system';
+import {
+  BottomPanel,
+  Button,
+  Column,
+  Entrance,
+  IconTile,
+  Row,
+  Text,
+  useAnnouncement,
+} from '@/design-system';
 import { stripEmphasis } from '@/domain/emphasis';
 import type { Answer, Question } from '@/domain/questions';
 import type { Verdict } from '@/domain/typedAnswers';
@@ -60,8 +69,7 @@ export function FeedbackPanel({
     ? t('questions.pronunciationScore', { score: answer.score })
     : localizeText(question.reason);
 
-  const announcement = stripEmphasis(compact([title, solution, reason]).join('\n'));
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(stripEmphasis(compact([title, solution, reason]).join('\n')));
 
   const continueButton = (
     <Button variant={tone} label={continueLabel} isLoading={isLoading} onPress={onContinue} />

@@ -1,10 +1,10 @@
 import microphoneOffIcon from '@iconify-icons/fluent/mic-off-24-filled';
 import warningIcon from '@iconify-icons/fluent/warning-24-filled';
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { type ErrorCode, getErrorCode } from '@/api/errors';
+import { getErrorCode, isTransientError } from '@/api/errors';
 import {
   Button,
   Column,
@@ -15,17 +15,10 @@ import {
   Row,
   spacing,
   Text,
+  useAnnouncement,
 } from '@/design-system';
 import { i18n } from '@/i18n';
 import { getErrorMessage } from '@/i18n/errorMessages';
-
-const TRANSIENT_CODES: ErrorCode[] = [
-  'offline',
-  'timeout',
-  'service_unavailable',
-  'speech_busy',
-  'rate_limit_exceeded',
-];
 
 function getRecordingErrorMessage(error: unknown): string {
   const code = getErrorCode(error);
@@ -41,13 +34,10 @@ interface RecordingErrorProps {
 
 export function RecordingError({ error, onResend }: RecordingErrorProps): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(getRecordingErrorMessage(error));
-  }, [error]);
+  useAnnouncement(error ? getRecordingErrorMessage(error) : null);
   if (!error) return null;
 
-  const code = getErrorCode(error);
-  const isSilent = code === 'no_speech_detected';
+  const isSilent = getErrorCode(error) === 'no_speech_detected';
   return (
     <Entrance style={styles.notice}>
       <Row role="alert" gap="sm">
@@ -63,7 +53,7 @@ export function RecordingError({ error, onResend }: RecordingErrorProps): ReactN
           )}
         </Column>
       </Row>
-      {onResend && TRANSIENT_CODES.includes(code) && (
+      {onResend && isTransientError(error) && (
         <Button
           size="small"
           variant="inverse"

@@ -9,7 +9,14 @@ import {
   useId,
   useState,
 } from 'react';
-import { BackHandler, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -73,12 +80,13 @@ function OverlayContent({ isOpen, label, onClose, children }: OverlayProps): Rea
   }, [isOpen, setOverlayCount]);
 
   useEffect(() => {
+    if (!isOpen) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [onClose]);
+  }, [isOpen, onClose]);
 
   const contentStyle = useAnimatedStyle(() =>
     isMotionReduced
@@ -113,6 +121,11 @@ export function Overlay(props: OverlayProps): ReactNode {
   const key = useId();
   const [isMounted, setIsMounted] = useState(isOpen);
   if (isOpen && !isMounted) setIsMounted(true);
+
+  // Runs before the portal mounts `children`, so a field among them can still take the focus.
+  useEffect(() => {
+    if (isOpen) Keyboard.dismiss();
+  }, [isOpen]);
 
   useEffect(() => {
     if (isOpen || !isMounted) return;

@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
+import { AlertText } from './AlertText';
 import { Column } from './Layout';
 import { MAX_FONT_SCALE, Text } from './Text';
 import { radii, spacing } from '../primitives/scales';
@@ -51,11 +52,7 @@ export function TextField({
         }}
         {...props}
       />
-      {error !== undefined && (
-        <Text role="alert" variant="bodySmall" color="danger">
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <AlertText>{error}</AlertText>}
     </Column>
   );
 }

@@ -6,7 +6,17 @@ import type { CardRecord } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { PartOfSpeechLabel } from '@/components/PartOfSpeechLabel';
 import { SpeakButton } from '@/components/speech/SpeakButton';
-import { Card, Column, Divider, Row, spacing, Text, type TextProps } from '@/design-system';
+import {
+  Card,
+  Column,
+  Divider,
+  Row,
+  spacing,
+  Text,
+  type TextProps,
+  useAnnouncement,
+} from '@/design-system';
+import { stripEmphasis } from '@/domain/emphasis';
 import { bindPunctuation } from '@/domain/punctuation';
 import { useLocalization } from '@/hooks/useLocalization';
 
@@ -32,6 +42,7 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
   const { word, example, targetLang } = card;
   const translation = isRevealed ? localizeText(card.translation) : '';
   const exampleTranslation = isRevealed ? findTranslation(card.exampleTranslation) : undefined;
+  useAnnouncement(stripEmphasis(translation));
 
   return (
     // Screen readers use the "Show answer" button instead.
@@ -51,12 +62,7 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
                 {bindPunctuation(word)}
               </Text>
               {translation !== '' && (
-                <EmphasizedText
-                  aria-live="polite"
-                  variant="cardTitle"
-                  weight="semibold"
-                  color="brand"
-                >
+                <EmphasizedText variant="cardTitle" weight="semibold" color="brand">
                   {translation}
                 </EmphasizedText>
               )}

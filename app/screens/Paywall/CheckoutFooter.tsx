@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Column, spacing, Text } from '@/design-system';
+import { AlertText, Button, Card, Column, spacing, Text } from '@/design-system';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { PlanOffer } from '@/services/billing';
 import { useAccountStore } from '@/stores/account';
@@ -26,9 +26,9 @@ function CheckoutNotice({ checkout: { data: outcome, error } }: { checkout: Chec
         fill={outcome === 'refused' ? 'danger' : 'lemon'}
         style={{ paddingVertical: spacing.sm }}
       >
-        <Text role="alert" variant="bodySmall" weight="semibold">
+        <AlertText color="text" weight="semibold">
           {message}
-        </Text>
+        </AlertText>
       </Card>
     )
   );

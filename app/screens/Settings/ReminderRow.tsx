@@ -7,6 +7,7 @@ import { Button, IconTile, ListRow, Text } from '@/design-system';
 import { parseTimeOfDay, serializeTimeOfDay } from '@/domain/timeOfDay';
 import { useUser } from '@/hooks/useAccount';
 import { useLocalization } from '@/hooks/useLocalization';
+import { showErrorToast } from '@/i18n/errorMessages';
 import { useServices } from '@/services/context';
 import { updateProfile } from '@/sync/account';
 
@@ -55,7 +56,10 @@ export function ReminderRow(): ReactNode {
         title={t('settings.reminder.title')}
         footer={
           <>
-            <Button label={t('settings.reminder.enable')} onPress={enableReminder} />
+            <Button
+              label={t('settings.reminder.enable')}
+              onPress={() => enableReminder().catch(showErrorToast)}
+            />
             {reminderTime !== null && (
               <Button
                 variant="secondary"

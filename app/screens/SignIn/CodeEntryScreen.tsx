@@ -8,7 +8,7 @@ import {
 } from '@/api/generated/@tanstack/react-query.gen';
 import { ExitButton } from '@/components/Headers';
 import { MascotHero } from '@/components/MascotHero';
-import { Button, Column, HeroPage, Row, spacing, Text } from '@/design-system';
+import { AlertText, Button, Column, HeroPage, Row, spacing, Text } from '@/design-system';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getErrorMessage, showErrorToast } from '@/i18n/errorMessages';
 import type { ScreenProps } from '@/navigators/types';
@@ -68,11 +68,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
         </Text>
       </Column>
       <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
-      {signIn.isError && (
-        <Text role="alert" variant="bodySmall" color="danger" align="center">
-          {getErrorMessage(signIn.error)}
-        </Text>
-      )}
+      {signIn.isError && <AlertText align="center">{getErrorMessage(signIn.error)}</AlertText>}
       <Row wrap justify="center">
         <Text variant="bodySmall" color="secondary">
           {t('auth.code.validity')}

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { apiMock } from '@testing/apiMock';
 import { buildModule, installTestPack } from '@testing/downloads';
+import { pressLabel, pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 
 import { DownloadsScreen } from '../DownloadsScreen';
@@ -28,8 +29,8 @@ it('offers an update when a newer pack is listed', async () => {
 it('shows the empty state after the last pack is deleted', async () => {
   await renderScreen(DownloadsScreen, { seedDatabase: installTestPack });
 
-  await userEvent.press(await screen.findByLabelText('Delete A1 module 1'));
-  await userEvent.press(screen.getByText('Delete'));
+  await pressLabel('Delete A1 module 1');
+  await pressTexts('Delete');
 
   expect(await screen.findByText('No downloads yet')).toBeOnTheScreen();
 });

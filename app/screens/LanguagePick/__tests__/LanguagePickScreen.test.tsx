@@ -1,19 +1,16 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { apiMock } from '@testing/apiMock';
 import { buildEnrollment } from '@testing/builders';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 
 import { LanguagePickScreen } from '../LanguagePickScreen';
 
-async function pressLabels(...labels: string[]) {
-  for (const label of labels) await userEvent.press(screen.getByText(label));
-}
-
 it('requires a goal', async () => {
   await renderScreen(LanguagePickScreen);
 
-  await pressLabels('German');
+  await pressTexts('German');
 
   expect(screen.getByRole('button', { name: 'Find my level' })).toBeDisabled();
 });
@@ -25,7 +22,7 @@ it('opens placement after creating the enrollment', async () => {
     .reply(200, buildEnrollment({ ...course, placementDone: false }));
   const { navigationActions } = await renderScreen(LanguagePickScreen);
 
-  await pressLabels('German', 'Work', 'Find my level');
+  await pressTexts('German', 'Work', 'Find my level');
 
   await waitFor(() =>
     expect(navigationActions).toMatchObject([
@@ -38,7 +35,7 @@ it('keeps the selection when the API is unreachable', async () => {
   apiMock.onPost('/enrollments').networkError();
   await renderScreen(LanguagePickScreen);
 
-  await pressLabels('German', 'Work', 'Find my level');
+  await pressTexts('German', 'Work', 'Find my level');
   await screen.findByText(/Needs internet/);
 
   expect(screen.getByRole('radio', { name: 'German' })).toBeChecked();

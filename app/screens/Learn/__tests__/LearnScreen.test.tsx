@@ -1,10 +1,11 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { recordActivity } from '@/database/activities';
 import { saveDocument } from '@/database/documents';
 import { useBackgroundDownloads } from '@/hooks/useDownloads';
 import { apiMock } from '@testing/apiMock';
 import { buildModule, buildPack, installTestPack } from '@testing/downloads';
+import { pressLabel, pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 
 import { LearnScreen } from '../LearnScreen';
@@ -15,10 +16,6 @@ const modules = [firstModule, buildModule({ order: 2 }), buildModule({ level: 'A
 function LearnScreenWithDownloads() {
   useBackgroundDownloads();
   return <LearnScreen />;
-}
-
-async function pressLabel(label: string) {
-  await userEvent.press(await screen.findByLabelText(label));
 }
 
 beforeEach(() => {
@@ -91,7 +88,7 @@ it('retries a failed download', async () => {
 it('prompts an update when a newer pack is listed', async () => {
   await renderScreen(LearnScreenWithDownloads, { seedDatabase: installTestPack });
 
-  await userEvent.press(await screen.findByText('1 module has a new version'));
+  await pressTexts('1 module has a new version');
 
   expect(await screen.findByText('Downloaded')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeBilling } from 'myna-dev/fakes/billing';
 
 import type { EntitlementRead } from '@/api/generated';
@@ -7,6 +7,7 @@ import { useAccountStore } from '@/stores/account';
 import { verifyPendingReceipts } from '@/sync/purchases';
 import { apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildEntitlement } from '@testing/builders';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import { createInMemoryStorage } from '@testing/services';
 
@@ -33,10 +34,6 @@ function mockAcceptedPurchase() {
     ]);
 }
 
-async function pressButton(label: string) {
-  await userEvent.press(await screen.findByText(label));
-}
-
 it('shows the yearly price per month', async () => {
   await renderPaywall();
 
@@ -55,7 +52,7 @@ it.each([
 it('shows the renewal terms of the selected plan', async () => {
   await renderPaywall();
 
-  await pressButton('Monthly');
+  await pressTexts('Monthly');
 
   expect(screen.getByText('Then $11.99 a month. Renews until you cancel.')).toBeOnTheScreen();
 });
@@ -64,7 +61,7 @@ it('opens the destination after a purchase', async () => {
   mockAcceptedPurchase();
   const { navigationActions } = await renderPaywall();
 
-  await pressButton(TRIAL_LABEL);
+  await pressTexts(TRIAL_LABEL);
 
   await waitFor(() =>
     expect(navigationActions).toMatchObject([{ type: 'REPLACE', payload: destination }]),
@@ -76,7 +73,7 @@ it('opens the destination after a restore', async () => {
   const { services, navigationActions } = await renderPaywall();
   await services.billing.purchase('monthly');
 
-  await pressButton('Restore purchase');
+  await pressTexts('Restore purchase');
 
   await waitFor(() =>
     expect(navigationActions).toMatchObject([{ type: 'REPLACE', payload: destination }]),
@@ -92,7 +89,7 @@ it.each([
 ])('explains store outcome %s after "%s"', async (outcome, label, expectedMessage) => {
   await renderPaywall(outcome);
 
-  await pressButton(label);
+  await pressTexts(label);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
 });
@@ -101,7 +98,7 @@ it('explains a receipt that belongs to another account', async () => {
   apiMock.onPost('/purchases').reply(409, buildErrorResponse('receipt_already_used'));
   await renderPaywall();
 
-  await pressButton(TRIAL_LABEL);
+  await pressTexts(TRIAL_LABEL);
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/another Myna account/);
 });
@@ -109,7 +106,7 @@ it('explains a receipt that belongs to another account', async () => {
 it('applies a paid purchase at the next sync when the API was unreachable', async () => {
   apiMock.onPost('/purchases').networkError();
   await renderPaywall();
-  await pressButton(TRIAL_LABEL);
+  await pressTexts(TRIAL_LABEL);
   await screen.findByText(/Your purchase went through/);
   await screen.unmountAsync();
   mockAcceptedPurchase();

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { recordActivity } from '@/database/activities';
 import { useReminderSchedule } from '@/hooks/useReminderSchedule';
@@ -7,6 +7,7 @@ import { useAccountStore } from '@/stores/account';
 import { useSessionStore } from '@/stores/session';
 import { API_URL, apiMock } from '@testing/apiMock';
 import { createInMemoryFiles } from '@testing/files';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import { createInMemorySqlite } from '@testing/sqlite';
 
@@ -18,14 +19,10 @@ function SettingsHost(props: ScreenProps<'Settings'>) {
   return useAccountStore((state) => state.user) && <SettingsScreen {...props} />;
 }
 
-async function pressLabels(...labels: string[]) {
-  for (const label of labels) await userEvent.press(await screen.findByText(label));
-}
-
 it('applies the selected theme to the system interface', async () => {
   const { services } = await renderScreen(SettingsHost);
 
-  await pressLabels('Dark');
+  await pressTexts('Dark');
 
   expect(services.appearance.applyTheme).toHaveBeenLastCalledWith('dark');
 });
@@ -41,7 +38,7 @@ it('shows the end date of the plan', async () => {
 it('opens the help page in the interface language', async () => {
   const { services } = await renderScreen(SettingsHost);
 
-  await pressLabels('Interface language', 'Deutsch', 'Hilfe');
+  await pressTexts('Interface language', 'Deutsch', 'Hilfe');
 
   expect(services.browser.openUrl).toHaveBeenCalledWith(`${API_URL}/pages/de/help`);
 });
@@ -50,9 +47,9 @@ describe('daily reminder', () => {
   it('is scheduled at the selected time', async () => {
     const { services } = await renderScreen(SettingsHost);
 
-    await pressLabels('Daily reminder');
+    await pressTexts('Daily reminder');
     fireEvent(await screen.findByTestId('time-picker'), 'change', new Date(2026, 4, 12, 7, 5));
-    await pressLabels('Remind me');
+    await pressTexts('Remind me');
 
     await waitFor(() => expect(services.reminders.schedule).toHaveBeenCalledWith('07:05'));
   });
@@ -61,7 +58,7 @@ describe('daily reminder', () => {
     const { services } = await renderScreen(SettingsHost);
     jest.mocked(services.reminders.requestPermission).mockResolvedValue(false);
 
-    await pressLabels('Daily reminder', 'Remind me');
+    await pressTexts('Daily reminder', 'Remind me');
 
     expect(await screen.findByText('Off')).toBeOnTheScreen();
   });
@@ -72,7 +69,7 @@ describe('daily reminder', () => {
   ])('is canceled by "%s" and "%s"', async (...labels) => {
     const { services } = await renderScreen(SettingsHost, { user: { reminderTime: '19:00' } });
 
-    await pressLabels(...labels);
+    await pressTexts(...labels);
 
     await waitFor(() => expect(services.reminders.cancel).toHaveBeenCalled());
   });
@@ -83,7 +80,7 @@ it('warns about unsynced work before signing out', async () => {
     seedDatabase: (connection) => recordActivity(connection, { type: 'quiz', targetLang: 'es' }),
   });
 
-  await pressLabels('Sign out');
+  await pressTexts('Sign out');
 
   expect(await screen.findByText(/haven’t synced yet/)).toBeOnTheScreen();
 });
@@ -91,7 +88,7 @@ it('warns about unsynced work before signing out', async () => {
 it('gives no warning when all work is synced', async () => {
   await renderScreen(SettingsHost);
 
-  await pressLabels('Sign out');
+  await pressTexts('Sign out');
 
   expect(await screen.findByText(/Your progress is saved/)).toBeOnTheScreen();
 });
@@ -102,7 +99,7 @@ it('clears the device after deleting the account', async () => {
   const { database } = await renderScreen(SettingsHost, { services: storage });
   await storage.files.writeBase64(`${database.userId}/clip.mp3`, '');
 
-  await pressLabels('Delete account', 'Delete everything');
+  await pressTexts('Delete account', 'Delete everything');
 
   await waitFor(() =>
     expect([
@@ -116,7 +113,7 @@ it('stays signed in when the deletion request fails', async () => {
   apiMock.onDelete('/me').networkError();
   await renderScreen(SettingsHost);
 
-  await pressLabels('Delete account', 'Delete everything');
+  await pressTexts('Delete account', 'Delete everything');
   await screen.findByText(/Needs internet/, { includeHiddenElements: true });
 
   expect(useSessionStore.getState().token).not.toBeNull();

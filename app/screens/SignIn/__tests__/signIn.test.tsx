@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { useSessionStore } from '@/stores/session';
 import { apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildUser } from '@testing/builders';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 
 import { CodeEntryScreen } from '../CodeEntryScreen';
@@ -13,7 +14,7 @@ const email = 'ana@example.com';
 async function submitEmail(text: string) {
   const { navigationActions } = await renderScreen(EmailEntryScreen);
   await userEvent.paste(screen.getByLabelText('Email address'), text);
-  await userEvent.press(screen.getByText('Send code'));
+  await pressTexts('Send code');
   return navigationActions;
 }
 

@@ -1,9 +1,10 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { listRecords } from '@/database/records';
 import { apiMock, getRequestBodies } from '@testing/apiMock';
+import { pressButton } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import {
   buildSpeechAttempt,
@@ -30,10 +31,6 @@ const PHRASES = [
   { text: 'Gracias.', translation: {}, glossary: {} },
 ];
 const TIP = { sound: 'r', examples: ['perro'], advice: { en: 'Let your tongue flutter.' } };
-
-async function pressButton(name: string | RegExp) {
-  await fireEventAsync.press(await screen.findByRole('button', { name }));
-}
 
 async function renderDrill(...scores: number[]) {
   const { services, database } = await renderScreen(SpeakingDrillScreen);

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/stores/session';
 import { API_URL, apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildUser } from '@testing/builders';
+import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 
 import { WelcomeScreen } from '../WelcomeScreen';
@@ -11,14 +12,14 @@ async function continueWithGoogle(idToken: string | null) {
   await renderScreen(WelcomeScreen, {
     services: { googleSignIn: { requestIdToken: async () => idToken } },
   });
-  await userEvent.press(screen.getByText('Continue with Google'));
+  await pressTexts('Continue with Google');
 }
 
 it('switches the interface language', async () => {
   await renderScreen(WelcomeScreen);
 
-  await userEvent.press(screen.getByText('English'));
-  await userEvent.press(await screen.findByText('Русский'));
+  await pressTexts('English');
+  await pressTexts('Русский');
 
   expect(await screen.findByText('Войти по почте')).toBeOnTheScreen();
 });
@@ -26,7 +27,7 @@ it('switches the interface language', async () => {
 it('opens the privacy policy', async () => {
   const { services } = await renderScreen(WelcomeScreen);
 
-  await userEvent.press(screen.getByText('Privacy Policy'));
+  await pressTexts('Privacy Policy');
 
   expect(services.browser.openUrl).toHaveBeenCalledWith(`${API_URL}/pages/en/privacy`);
 });
