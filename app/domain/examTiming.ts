@@ -83,3 +83,8 @@ export function isPlaybackAllowed(stage: ExamStageRead, elapsedSeconds: number):
       positionSeconds >= 0 && positionSeconds < durationSeconds + MAX_AUDIO_LAG_SECONDS,
   );
 }
+
+/** False in the first second of a timed answer, so that a double tap skips no question. */
+export function canFinishQuestion(stage: RunningStage, elapsedSeconds: number): boolean {
+  return stage.durationSeconds - elapsedSeconds <= stage.answerSeconds - 1;
+}

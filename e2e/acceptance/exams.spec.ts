@@ -34,7 +34,7 @@ test('a whole IELTS test, with a restart and a timeout, reaches its result', asy
   await test.step('reading: time running out submits the section', async () => {
     await driver.startStage();
     await driver.answerPart();
-    await driver.advanceClock(3600);
+    await driver.expireStage();
     // Reconnecting makes the app read the server's clock again.
     await page.context().setOffline(true);
     await page.getByText(t('exams.stage.offline')).waitFor();
@@ -96,7 +96,7 @@ test('a whole TOEFL test, with a restart, reaches its result', async ({ page, t,
     await driver.startStage();
     await Promise.all([page.waitForResponse(ANSWERS_URL), driver.answerPart()]);
     await driver.restartApp();
-    await expect(page.getByRole('textbox')).toHaveValue(/heating/);
+    await expect(page.getByRole('textbox')).toHaveValue(/^Dear [^]+Sincerely/);
     await driver.submitStage();
     await driver.startStage();
     await driver.answerPart();

@@ -89,7 +89,7 @@ test('IELTS mock test', async ({ page, t, signIn, captureScreen }) => {
   await page.getByText(t('exams.phases.preparation')).waitFor();
   await captureScreen('exams-ielts-task-card');
   driver.skipsToAnswers = true;
-  await driver.advanceClock(200);
+  await driver.expireStage();
   await driver.restartApp();
   await driver.startStage();
   await driver.completeTimedModule(finishAnswer);

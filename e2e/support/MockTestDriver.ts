@@ -9,6 +9,8 @@ import { getApiUrl, type Learner } from './api';
 import { pressButton } from './lessons';
 import { setMicrophoneSpeech } from './microphone';
 
+const AUDIO_SYNTHESIS_TIMEOUT_MS = 60_000;
+
 export async function openExamPrep(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('common.tabs.Practice') }).click();
   await page.getByRole('button', { name: t('practice.exams.title') }).click();
@@ -50,17 +52,19 @@ export class MockTestDriver {
       if (!this.skipsToAnswers || !stage?.hasQuestionTimer || !stage.startedAt || !stage.deadline)
         return route.fulfill({ response });
       const durationSeconds = (Date.parse(stage.deadline) - Date.parse(stage.startedAt)) / 1000;
-      await this.advanceClock(durationSeconds - stage.answerSeconds);
-      await route.fulfill({ response, json: (await this.api.get(this.attemptPath)).data });
+      // A question cannot be skipped in its first second.
+      await this.advanceClock(durationSeconds - stage.answerSeconds + 1);
+      await route.fulfill({ response, json: await this.getAttempt() });
     });
   }
 
   async getStage(): Promise<ExamStageRead | null> {
-    return (await this.api.get<ExamAttemptRead>(this.attemptPath)).data.stage;
+    return (await this.getAttempt()).stage;
   }
 
-  async advanceClock(seconds: number): Promise<void> {
-    await this.api.post(`/dev${this.attemptPath}/clock`, { seconds });
+  async expireStage(): Promise<void> {
+    const { stage, serverTime } = await this.getAttempt();
+    await this.advanceClock((Date.parse(stage?.deadline ?? '') - Date.parse(serverTime)) / 1000);
   }
 
   async restartApp(): Promise<void> {
@@ -71,7 +75,7 @@ export class MockTestDriver {
 
   async startStage(): Promise<void> {
     await pressButton(this.page, this.t('exams.start'));
-    await this.page.getByRole('timer').waitFor();
+    await this.page.getByRole('timer').waitFor({ timeout: AUDIO_SYNTHESIS_TIMEOUT_MS });
   }
 
   async listPartQuestions(partIndex = 0): Promise<ExamQuestion[]> {
@@ -121,6 +125,14 @@ export class MockTestDriver {
     await this.startStage();
     await this.page.getByTestId('recorder-meter').waitFor();
     await this.page.waitForTimeout(durationMs);
+  }
+
+  private async getAttempt(): Promise<ExamAttemptRead> {
+    return (await this.api.get(this.attemptPath)).data;
+  }
+
+  private async advanceClock(seconds: number): Promise<void> {
+    await this.api.post(`/dev${this.attemptPath}/clock`, { seconds });
   }
 
   private async getKey(): Promise<Omit<ExamAnswer, 'revision'>[]> {

@@ -2,12 +2,15 @@ import { buildExamPart, buildExamStage, buildSpeakingStage, getServerTime } from
 
 import { countUnanswered, countWords, type ExamQuestion, getTileIndexes } from '../examQuestions';
 import {
+  canFinishQuestion,
   findPendingAudio,
   getAudioStartSeconds,
   getRunningStage,
   getStagePhase,
   isPlaybackAllowed,
 } from '../examTiming';
+
+const speakingStage = { ...buildSpeakingStage(), startTimeMs: 0, durationSeconds: 185 };
 
 describe('getRunningStage', () => {
   it('converts the start time to the clock of the device', () => {
@@ -33,9 +36,7 @@ describe('getStagePhase', () => {
     [184.9, 'answer', 1],
     [185, 'expired', 0],
   ])('at %d s of a task card is %s with %d s left', (elapsedSeconds, name, remainingSeconds) => {
-    const stage = { ...buildSpeakingStage(), startTimeMs: 0, durationSeconds: 185 };
-
-    expect(getStagePhase(stage, elapsedSeconds)).toEqual({ name, remainingSeconds });
+    expect(getStagePhase(speakingStage, elapsedSeconds)).toEqual({ name, remainingSeconds });
   });
 
   it('counts down through the audio of a stage with a shared timer', () => {
@@ -47,6 +48,13 @@ describe('getStagePhase', () => {
 
     expect(getStagePhase(stage, 10)).toEqual({ name: 'answer', remainingSeconds: 1790 });
   });
+});
+
+it.each([
+  [65.9, false],
+  [66, true],
+])('at %d s of a task card can finish the question: %s', (elapsedSeconds, expected) => {
+  expect(canFinishQuestion(speakingStage, elapsedSeconds)).toBe(expected);
 });
 
 describe('scheduled audio', () => {

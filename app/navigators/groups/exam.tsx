@@ -14,7 +14,7 @@ export type ExamParamList = {
   ExamSection: { examType: ExamType; section: ExamSection };
   ExamLesson: { examType: ExamType; lessonId: string };
   ExamGuides: { examType: ExamType };
-  MockTest: { examId: string };
+  MockTest: { examId: string; section?: ExamSection };
   ExamAttempt: { attemptId: string };
   ExamReview: { attemptId: string; sections: ExamSection[]; section: ExamSection };
 };

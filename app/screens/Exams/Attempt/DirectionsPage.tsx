@@ -25,6 +25,8 @@ import { LabeledBlock } from '../LabeledBlock';
 import { useExamFormat } from '../useExamFormat';
 import { handleStageError, storeAttempt } from './attemptQuery';
 
+// The server may first synthesize the audio, and it starts the clock even after a client timeout.
+const START_TIMEOUT_MS = 120_000;
 const SOUND_CHECK = {
   text: 'Adjust the volume until you can hear me clearly.',
   targetLang: 'en',
@@ -98,7 +100,9 @@ export function DirectionsPage({ attempt, stage }: DirectionsPageProps): ReactNo
 
   async function startStage(): Promise<void> {
     if (isSpeaking && !(await permission.requestPermission())) return;
-    request.mutate(() => startExamStage({ path: { stageId: stage.id } }));
+    request.mutate(() =>
+      startExamStage({ path: { stageId: stage.id }, timeout: START_TIMEOUT_MS }),
+    );
   }
 
   if (isSpeaking && permission.status === 'denied') {

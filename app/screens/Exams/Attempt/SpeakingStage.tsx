@@ -8,12 +8,25 @@ import { type ExamRecordingQuestion, submitExamStage } from '@/api/generated';
 import { MascotHero } from '@/components/MascotHero';
 import { MicrophoneDenied } from '@/components/speech/MicrophoneDenied';
 import { RecorderMeter } from '@/components/speech/RecorderMeter';
-import { Button, Card, fills, HeroPage, Page, radii, Row, spacing, Text } from '@/design-system';
-import { getStagePhase } from '@/domain/examTiming';
+import {
+  Button,
+  Column,
+  fills,
+  HeroPage,
+  Page,
+  ProgressRing,
+  radii,
+  Row,
+  spacing,
+  Text,
+} from '@/design-system';
+import { formatDuration } from '@/domain/audio';
+import { canFinishQuestion, getStagePhase } from '@/domain/examTiming';
+import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 import type { Recorder } from '@/hooks/speech/useRecorder';
 
-import { LabeledBlock } from '../LabeledBlock';
+import { SpeakingTask } from './SpeakingTask';
 import { StageHeader } from './StageHeader';
 import type { StageProps } from './stageProps';
 import { StatusBanner } from './StatusBanner';
@@ -31,30 +44,6 @@ const POSES = {
   answer: 'listening',
   expired: 'neutral',
 } as const;
-
-function SpeakingTask({
-  question: { prompt, cuePoints },
-}: {
-  question: ExamRecordingQuestion;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <>
-      <Text role="heading" variant={cuePoints.length > 0 ? 'cardTitle' : 'section'}>
-        {prompt ?? t('exams.speaking.repeat')}
-      </Text>
-      {cuePoints.length > 0 && (
-        <Card>
-          <LabeledBlock label={t('exams.speaking.cuePoints')}>
-            {cuePoints.map((cuePoint) => (
-              <Text key={cuePoint}>• {cuePoint}</Text>
-            ))}
-          </LabeledBlock>
-        </Card>
-      )}
-    </>
-  );
-}
 
 /** The recorder is idle during an answer only after the microphone has failed. */
 function RecorderStatus({ recorder }: { recorder: Recorder }): ReactNode {
@@ -80,6 +69,7 @@ export function SpeakingStage({
   const { stage } = props;
   const { t } = useTranslation();
   const isAppActive = useIsAppActive();
+  const isShortWindow = useIsShortWindow();
   const isMicrophoneDenied = useMicrophonePermission().status === 'denied';
   const { recorder, uploadRecording } = useAnswerRecording(props);
   const submission = useStageSubmission(stage, async () => {
@@ -89,7 +79,9 @@ export function SpeakingStage({
   const elapsedSeconds = useElapsedSeconds(stage);
   // Starting the recorder would cut off a question that is playing behind schedule.
   const isAudioPlaying = useScheduledAudio(stage, elapsedSeconds);
-  const phase = isAudioPlaying ? 'audio' : getStagePhase(stage, elapsedSeconds).name;
+  const { name, remainingSeconds } = getStagePhase(stage, elapsedSeconds);
+  const phase = isAudioPlaying ? 'audio' : name;
+  const phaseSeconds = name === 'preparation' ? question.preparationSeconds : stage.answerSeconds;
 
   const { startRecording, stopRecording } = recorder;
   const shouldRecord =
@@ -131,6 +123,7 @@ export function SpeakingStage({
           size="medium"
           label={t('exams.speaking.finish')}
           trailingIcon={arrowRightIcon}
+          disabled={!canFinishQuestion(stage, elapsedSeconds)}
           isLoading={submission.hasStarted}
           onPress={submission.submitStage}
         />
@@ -140,11 +133,26 @@ export function SpeakingStage({
     <HeroPage header={header} hero={hero} footer={footer} gap="sm">
       <SpeakingTask question={question} />
       <Text color="secondary">{stage.parts[0]?.groups[0]?.instructions}</Text>
+      {!isShortWindow && (
+        <Column aria-hidden align="center" justify="center" style={styles.countdown}>
+          <ProgressRing
+            label={t('exams.directions.time')}
+            fraction={remainingSeconds / phaseSeconds}
+            size={148}
+          >
+            <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.time}>
+              {formatDuration(remainingSeconds)}
+            </Text>
+          </ProgressRing>
+        </Column>
+      )}
     </HeroPage>
   );
 }
 
 const styles = StyleSheet.create({
+  countdown: { flexGrow: 1 },
+  time: { fontVariant: ['tabular-nums'] },
   meter: {
     minHeight: 56,
     paddingHorizontal: spacing.lg,

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { StateView } from '@/components/StateView';
 import { Button, Page, Text } from '@/design-system';
 import { countUnanswered, listQuestions } from '@/domain/examQuestions';
-import { getStagePhase } from '@/domain/examTiming';
+import { canFinishQuestion, getStagePhase } from '@/domain/examTiming';
 
 import type { WrittenPageProps } from './stageProps';
 import { useElapsedSeconds } from './useElapsedSeconds';
@@ -47,6 +47,7 @@ export function TimedQuestionPage({
       variant={isAnswered ? 'brand' : 'secondary'}
       label={isAnswered ? t('common.next') : t('exams.stage.skip')}
       trailingIcon={arrowRightIcon}
+      disabled={!canFinishQuestion(stage, elapsedSeconds)}
       isLoading={submission.hasStarted}
       onPress={submission.submitStage}
     />

@@ -12,6 +12,7 @@ import { Avatar } from '../Avatar';
 import { ExamFallback } from '../ExamFallback';
 import { SECTION_ARTWORK } from '../sections';
 import { useExamCourse } from '../useExamCourse';
+import { SectionTests } from './SectionTests';
 
 export function ExamSectionScreen({ navigation, route }: ScreenProps<'ExamSection'>): ReactNode {
   const { examType, section } = route.params;
@@ -76,6 +77,7 @@ export function ExamSectionScreen({ navigation, route }: ScreenProps<'ExamSectio
           );
         })}
       </ListGroup>
+      <SectionTests examType={examType} section={section} />
     </Page>
   );
 }

@@ -4,7 +4,6 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExamSection } from '@/api/generated';
 import { createExamAttemptMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { FlowHeader } from '@/components/Headers';
 import { Button, Column, Icon, OptionRow, Page, spacing, Text } from '@/design-system';
@@ -24,7 +23,7 @@ export function MockTestScreen({ navigation, route }: ScreenProps<'MockTest'>): 
   const { localizeText } = useLocalization();
   const { formatLength, formatMinutes } = useExamFormat();
   const query = useMockTests();
-  const [selectedSection, setSelectedSection] = useState<ExamSection | null>(null);
+  const [selectedSection, setSelectedSection] = useState(route.params.section ?? null);
   const creation = useMutation({ ...createExamAttemptMutation(), onError: showErrorToast });
 
   const exam = query.data?.exams.find(({ id }) => id === examId);

@@ -148,7 +148,7 @@ describe('a speaking stage', () => {
   });
 
   it('records by itself and uploads the answer', async () => {
-    const { services } = await renderAttempt({ stage, serverTime: getServerTime(65) });
+    const { services } = await renderAttempt({ stage, serverTime: getServerTime(66) });
     await waitFor(() => expect(services.microphone.captureAudio).toHaveBeenCalled());
 
     await emitSamples(services, 2);

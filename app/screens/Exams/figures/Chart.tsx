@@ -16,8 +16,8 @@ const BAR_GROUP_FRACTION = 0.84;
 const SERIES_STYLES = [
   { color: 'progress', dashes: undefined },
   { color: 'danger', dashes: '7 4' },
-  { color: 'success', dashes: '2 3' },
-  { color: 'outline', dashes: '8 3 2 3' },
+  { color: 'outline', dashes: '2 3' },
+  { color: 'text', dashes: '8 3 2 3' },
 ] as const;
 
 function getSeriesStyle(index: number): (typeof SERIES_STYLES)[number] {

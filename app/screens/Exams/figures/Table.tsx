@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ExamTable } from '@/api/generated';
 import { Divider, Row, spacing, Text } from '@/design-system';
+import { GAP_MARKER } from '@/domain/questions';
 
 export function Table({ table }: { table: ExamTable }): ReactNode {
   return (
@@ -19,7 +20,7 @@ export function Table({ table }: { table: ExamTable }): ReactNode {
                 color={rowIndex === 0 ? 'secondary' : 'text'}
                 style={styles.cell}
               >
-                {cell}
+                {cell.replace(` ${GAP_MARKER}`, `\u00a0${GAP_MARKER}`)}
               </Text>
             ))}
           </Row>

@@ -2,7 +2,7 @@ import chevronDownIcon from '@iconify-icons/fluent/chevron-down-24-filled';
 import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ExamChoiceQuestion, ExamSelectionQuestion } from '@/api/generated';
 import { OptionList } from '@/components/questions/OptionList';
@@ -39,11 +39,6 @@ function OptionPicker({ question, values: [value], onChange }: ChoiceProps): Rea
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openOptions(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectOption(option: string): void {
     onChange([option]);
     setIsOpen(false);
@@ -58,7 +53,7 @@ function OptionPicker({ question, values: [value], onChange }: ChoiceProps): Rea
         label={value ?? t('exams.inputs.choose')}
         state={value ? 'selected' : 'idle'}
         trailing={<Icon icon={chevronDownIcon} size={18} color="secondary" />}
-        onPress={openOptions}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet
         isOpen={isOpen}

@@ -50,30 +50,32 @@ export function CompletionInput({
         const [punctuation, ...followingWords] = (nextWord?.precedingText ?? trailingText).split(
           ' ',
         );
-        const width = missingLetterCount * letterWidth + spacing.md;
+        const width = missingLetterCount * letterWidth + spacing.xs;
         return (
           <Fragment key={index}>
             <Row>
-              <Text weight="semibold">{prefix}</Text>
-              <TextInput
-                ref={(input) => void (inputsRef.current[index] = input)}
-                aria-label={t('exams.inputs.missingLetters', { prefix, missingLetterCount })}
-                autoCapitalize="none"
-                autoComplete="off"
-                autoCorrect={false}
-                spellCheck={false}
-                keyboardAppearance={scheme}
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
-                maxLength={missingLetterCount}
-                placeholder={'_'.repeat(missingLetterCount)}
-                placeholderTextColor={colors.secondary}
-                returnKeyType={nextWord ? 'next' : 'done'}
-                submitBehavior={nextWord ? 'submit' : 'blurAndSubmit'}
-                value={values[index] ?? ''}
-                onChangeText={(letters) => changeLetters(index, letters)}
-                onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
-                style={[styles.input, { width, color: colors.brand }]}
-              />
+              <Row style={styles.word}>
+                <Text weight="semibold">{prefix}</Text>
+                <TextInput
+                  ref={(input) => void (inputsRef.current[index] = input)}
+                  aria-label={t('exams.inputs.missingLetters', { prefix, missingLetterCount })}
+                  autoCapitalize="none"
+                  autoComplete="off"
+                  autoCorrect={false}
+                  spellCheck={false}
+                  keyboardAppearance={scheme}
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  maxLength={missingLetterCount}
+                  placeholder={'_'.repeat(missingLetterCount)}
+                  placeholderTextColor={colors.secondary}
+                  returnKeyType={nextWord ? 'next' : 'done'}
+                  submitBehavior={nextWord ? 'submit' : 'blurAndSubmit'}
+                  value={values[index] ?? ''}
+                  onChangeText={(letters) => changeLetters(index, letters)}
+                  onSubmitEditing={() => inputsRef.current[index + 1]?.focus()}
+                  style={[styles.input, { width, color: colors.brand }]}
+                />
+              </Row>
               <Text>{punctuation}</Text>
             </Row>
             {renderWords(followingWords)}
@@ -85,15 +87,15 @@ export function CompletionInput({
 }
 
 const styles = StyleSheet.create({
+  word: { paddingLeft: spacing.xs, borderRadius: spacing.sm, backgroundColor: getTint('brand') },
   input: {
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
-    marginLeft: 2,
-    paddingHorizontal: spacing.xxs,
-    borderRadius: spacing.xs,
-    backgroundColor: getTint('brand'),
+    paddingHorizontal: 2,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: fontFamilies.semibold,
     fontSize: typography.body.fontSize,
-    letterSpacing: 2,
+    letterSpacing: 1.5,
   },
 });

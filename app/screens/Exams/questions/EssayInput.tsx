@@ -45,4 +45,4 @@ export function EssayInput({
   );
 }
 
-const styles = StyleSheet.create({ field: { ...typography.body, minHeight: 200 } });
+const styles = StyleSheet.create({ field: { ...typography.body, minHeight: 240 } });
