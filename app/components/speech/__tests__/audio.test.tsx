@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { Text } from '@/design-system';
@@ -34,10 +34,7 @@ const WITH_ENDLESS_SOUNDS = { services: { audioPlayer: { playSound } } };
 
 beforeEach(() => jest.clearAllMocks());
 
-afterEach(() => {
-  jest.useRealTimers();
-  act(() => onlineManager.setOnline(true));
-});
+afterEach(() => act(() => onlineManager.setOnline(true)));
 
 describe('playback', () => {
   it('requests a clip without emphasis markers', async () => {
@@ -160,11 +157,10 @@ describe('recording', () => {
   });
 
   it('includes the buffer that arrives just after the release', async () => {
-    jest.useFakeTimers();
     const services = await startRecording();
     await emitSamples(services, 1);
 
-    await fireEventAsync(screen.getByLabelText('Hold to speak'), 'responderRelease');
+    fireEvent(screen.getByLabelText('Hold to speak'), 'responderRelease');
     await emitSamples(services, 0.1);
 
     await waitFor(() => expect(onFinish.mock.lastCall[0]).toHaveLength(17_600));
