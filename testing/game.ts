@@ -11,9 +11,6 @@ import type {
 
 import { FakeWebSocket } from './FakeWebSocket';
 
-// Jest's global ArrayBuffer comes from another realm than the buffer of a typed array.
-Object.assign(globalThis, { ArrayBuffer: new Int16Array().buffer.constructor });
-
 export function buildGameLevel(overrides: Partial<GameLevelRead> = {}): GameLevelRead {
   return {
     number: 1,

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { App } from '@/App';
 import { recordActivity } from '@/database/activities';

@@ -39,13 +39,18 @@ export function StatTile({
   );
 }
 
+export function XpTile({ xp }: { xp: number }): ReactNode {
+  const { t } = useTranslation();
+  return <StatTile picture={voltagePicture} value={xp} prefix="+" label={t('progress.xpEarned')} />;
+}
+
 /** The figures of a summary screen: XP earned, the activity's own score, and the streak. */
 export function SummaryStats({ xp, score }: { xp: number; score?: StatTileProps }): ReactNode {
   const { t } = useTranslation();
   const { data: summary } = useActivitySummary();
   return (
     <Row gap="xs" align="stretch">
-      <StatTile picture={voltagePicture} value={xp} prefix="+" label={t('progress.xpEarned')} />
+      <XpTile xp={xp} />
       {score && <StatTile {...score} />}
       <StatTile
         picture={firePicture}

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format } from 'date-fns/format';
 import { sumBy } from 'es-toolkit';
 
 import type { ActivityType } from '@/api/generated';

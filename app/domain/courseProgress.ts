@@ -2,9 +2,12 @@ import { maxBy } from 'es-toolkit';
 
 import type { LessonProgressRecord, LessonSummary, Level, ModuleRead } from '@/api/generated';
 
-export interface NextLesson {
+interface CourseLesson {
   module: ModuleRead;
   lesson: LessonSummary;
+}
+
+export interface NextLesson extends CourseLesson {
   /** The step at which the lesson resumes. */
   stepIndex: number;
 }
@@ -47,13 +50,24 @@ export function getLevelCompletion(
   );
 }
 
+function listCourseLessons(modules: ModuleRead[]): CourseLesson[] {
+  return modules.flatMap((module) => module.lessons.map((lesson) => ({ module, lesson })));
+}
+
+/** Returns the lesson after `lessonId` in course order. */
+export function findFollowingLesson(modules: ModuleRead[], lessonId: string): CourseLesson | null {
+  const entries = listCourseLessons(modules);
+  const index = entries.findIndex(({ lesson }) => lesson.id === lessonId);
+  return index === -1 ? null : (entries[index + 1] ?? null);
+}
+
 /** Returns the last opened lesson if it is unfinished, or else the first unfinished from `level` up. */
 export function findNextLesson(
   { modules, finishedLessonIds }: Omit<CourseProgress, 'nextLesson'>,
   progressRecords: LessonProgressRecord[],
   level: Level,
 ): NextLesson | null {
-  const entries = modules.flatMap((module) => module.lessons.map((lesson) => ({ module, lesson })));
+  const entries = listCourseLessons(modules);
   const courseLessonIds = new Set(entries.map(({ lesson }) => lesson.id));
   const latestRecord = maxBy(
     progressRecords.filter((record) => courseLessonIds.has(record.id)),

@@ -1,10 +1,4 @@
-import {
-  type LessonRead,
-  type LessonSummary,
-  Level,
-  type ModuleRead,
-  type VocabularyEntry,
-} from '@/api/generated/types.gen';
+import { type LessonRead, Level, type VocabularyEntry } from '@/api/generated/types.gen';
 
 import { BASE_XP } from './activities';
 import { getScoreFraction, type QuizScore } from './questionQueue';
@@ -19,16 +13,6 @@ export function getLessonXp(score: QuizScore): number {
 export function getNextLevel(level: Level): Level | null {
   const levels = Object.values(Level);
   return levels[levels.indexOf(level) + 1] ?? null;
-}
-
-/** Returns the lesson after `lessonId` in course order. */
-export function findFollowingLesson(
-  modules: ModuleRead[],
-  lessonId: string,
-): { module: ModuleRead; lesson: LessonSummary } | null {
-  const entries = modules.flatMap((module) => module.lessons.map((lesson) => ({ module, lesson })));
-  const index = entries.findIndex(({ lesson }) => lesson.id === lessonId);
-  return index === -1 ? null : (entries[index + 1] ?? null);
 }
 
 export function getVocabulary(lesson: LessonRead): VocabularyEntry[] {

@@ -1,4 +1,4 @@
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { round } from 'es-toolkit';
 
 import type { CardRecord } from '@/api/generated';

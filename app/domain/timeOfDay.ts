@@ -1,4 +1,5 @@
-import { format, parse } from 'date-fns';
+import { format } from 'date-fns/format';
+import { parse } from 'date-fns/parse';
 
 const TIME_FORMAT = 'HH:mm';
 // A fixed day, because some times do not exist on the day when clocks go forward.

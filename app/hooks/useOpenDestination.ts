@@ -4,16 +4,18 @@ import type { Destination } from '@/navigators/types';
 
 import { useHasPremiumAccess } from './useAccount';
 
-/** Returns a function that opens `destination`, by way of the paywall when it is locked. */
+/**
+ * Returns a function that opens `destination`, by way of the paywall when it is locked. By
+ * default, it is locked without premium access.
+ */
 export function useOpenDestination(): (
   destination: Destination,
-  options?: { isFree: boolean },
+  options?: { isLocked: boolean },
 ) => void {
   const navigation = useNavigation();
   const hasPremiumAccess = useHasPremiumAccess();
-  return (destination, options) => {
-    if (hasPremiumAccess || options?.isFree)
-      navigation.dispatch(CommonActions.navigate(destination.name, destination.params));
-    else navigation.navigate('Paywall', { destination });
+  return (destination, { isLocked } = { isLocked: !hasPremiumAccess }) => {
+    if (isLocked) navigation.navigate('Paywall', { destination });
+    else navigation.dispatch(CommonActions.navigate(destination.name, destination.params));
   };
 }

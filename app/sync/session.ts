@@ -1,4 +1,5 @@
-import { differenceInDays, fromUnixTime } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { jwtDecode } from 'jwt-decode';
 
 import { renewSession, type SessionRead } from '@/api/generated';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import { getLocalDate } from '@/domain/activities';
 import type { SqlConnection } from '@/services/sqlite';

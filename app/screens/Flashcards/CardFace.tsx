@@ -21,6 +21,7 @@ import { bindPunctuation } from '@/domain/punctuation';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { CardPicture } from './CardPicture';
+import { ExampleText } from '@/components/ExampleText';
 
 /** A card saved from the tutor holds a whole sentence. */
 function getWordVariant(word: string): TextProps['variant'] {
@@ -73,20 +74,12 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
             <>
               <Divider />
               <Row gap="xs">
-                <Column flex={1} gap="xxs">
-                  <EmphasizedText
-                    variant="cardTitle"
-                    weight="medium"
-                    emphasis={{ color: 'brand', weight: 'bold' }}
-                  >
-                    {bindPunctuation(example)}
-                  </EmphasizedText>
-                  {exampleTranslation !== undefined && (
-                    <Text variant="bodySmall" color="secondary">
-                      {exampleTranslation}
-                    </Text>
-                  )}
-                </Column>
+                <ExampleText
+                  text={example}
+                  translation={exampleTranslation}
+                  variant="cardTitle"
+                  weight="medium"
+                />
                 <SpeakButton
                   source={{ text: example, targetLang }}
                   label={t('flashcards.listenToExample')}

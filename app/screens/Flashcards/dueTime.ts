@@ -1,4 +1,6 @@
-import { differenceInCalendarDays, fromUnixTime, roundToNearestMinutes } from 'date-fns';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { fromUnixTime } from 'date-fns/fromUnixTime';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
 import { serializeTimeOfDay } from '@/domain/timeOfDay';
 

@@ -1,4 +1,3 @@
-import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -8,13 +7,13 @@ import { listGameLevelsOptions } from '@/api/generated/@tanstack/react-query.gen
 import { TitleHeader } from '@/components/Headers';
 import { OfflineShortcuts } from '@/components/OfflineShortcuts';
 import { QueryFallback } from '@/components/QueryStates';
-import { StateView } from '@/components/StateView';
-import { Button, Page } from '@/design-system';
+import { Page } from '@/design-system';
 import { GAME_TITLE } from '@/domain/game';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigators/types';
 
 import { LevelMap } from './levels/LevelMap';
+import { LockedState } from '@/components/LockedState';
 
 const SKELETON_HEIGHTS = [140, 190, 190];
 
@@ -35,14 +34,12 @@ export function GameLevelsScreen({ navigation }: ScreenProps<'GameLevels'>): Rea
           offlineContent={<OfflineShortcuts />}
         />
       ) : (
-        <StateView
+        <LockedState
           pose="running"
-          badge={{ icon: lockIcon, fill: 'lemon' }}
           title={t('game.map.tagline')}
           message={t('errors.premium_required')}
-          actions={
-            <Button label={t('game.map.unlock')} onPress={() => navigation.navigate('Paywall')} />
-          }
+          actionLabel={t('game.map.unlock')}
+          onUnlock={() => navigation.navigate('Paywall')}
         />
       )}
     </Page>

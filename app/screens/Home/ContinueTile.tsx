@@ -10,12 +10,12 @@ import { FeatureCard } from '@/components/FeatureCard';
 import { getPicture } from '@/components/pictures';
 import { SectionFallback } from '@/components/SectionFallback';
 import { Button, ProgressBar } from '@/design-system';
-import { isModuleFree } from '@/domain/access';
 import type { NextLesson } from '@/domain/courseProgress';
-import { useActiveEnrollment, useHasPremiumAccess } from '@/hooks/useAccount';
+import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCourseProgress } from '@/hooks/useCourseProgress';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 const LESSON_STEP_COUNT = 6;
 
@@ -27,8 +27,8 @@ function NextLessonTile({ module, lesson, stepIndex }: NextLesson): ReactNode {
   const { t } = useTranslation();
   const { localizeText } = useLocalization();
   const openDestination = useOpenDestination();
-  const isFree = isModuleFree(module, useActiveEnrollment().level);
-  const isLocked = !useHasPremiumAccess() && !isFree;
+  const isModuleOpen = useIsModuleOpen();
+  const isLocked = !isModuleOpen(module);
   const openLabel = stepIndex > 0 ? t('home.lesson.continue') : t('home.lesson.start');
 
   return (
@@ -51,7 +51,7 @@ function NextLessonTile({ module, lesson, stepIndex }: NextLesson): ReactNode {
         icon={isLocked ? lockIcon : playIcon}
         label={isLocked ? t('home.lesson.unlock') : openLabel}
         onPress={() =>
-          openDestination({ name: 'Lesson', params: { lessonId: lesson.id } }, { isFree })
+          openDestination({ name: 'Lesson', params: { lessonId: lesson.id } }, { isLocked })
         }
       />
     </FeatureCard>

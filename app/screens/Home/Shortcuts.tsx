@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { FeatureCard, FeatureCardIcon } from '@/components/FeatureCard';
 import { type IconData, Row, WHITE } from '@/design-system';
-import { useDueCardCount } from '@/hooks/useDueCardCount';
+import { useDeckSummary } from '@/hooks/useDeckSummary';
 
 const CARDS_PICTURE: IconData = {
   width: 64,
@@ -22,7 +22,7 @@ const CARDS_PICTURE: IconData = {
 export function Shortcuts(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const dueCount = useDueCardCount();
+  const dueCount = useDeckSummary().data?.dueCount;
   return (
     <Row gap="sm">
       <FeatureCard

@@ -2,7 +2,9 @@ import checkmarkIcon from '@iconify-icons/fluent/checkmark-24-filled';
 import subtractIcon from '@iconify-icons/fluent/subtract-24-filled';
 import firePicture from '@iconify-icons/fluent-emoji-flat/fire';
 import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
-import { eachDayOfInterval, parseISO, subDays } from 'date-fns';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { subDays } from 'date-fns/subDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 

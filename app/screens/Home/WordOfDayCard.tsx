@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 import { listWordsOfDay } from '@/api/generated';
-import { EmphasizedText } from '@/components/EmphasizedText';
 import { SaveCardButton } from '@/components/SaveCardButton';
 import { SectionFallback } from '@/components/SectionFallback';
 import { SpeakButton } from '@/components/speech/SpeakButton';
@@ -13,6 +12,7 @@ import { bindPunctuation } from '@/domain/punctuation';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useLocalization } from '@/hooks/useLocalization';
+import { ExampleText } from '@/components/ExampleText';
 
 export function WordOfDayCard({ today }: { today: string }): ReactNode {
   const { t } = useTranslation();
@@ -52,16 +52,7 @@ export function WordOfDayCard({ today }: { today: string }): ReactNode {
       </Row>
       <Divider />
       <Row gap="xs">
-        <Column flex={1}>
-          <EmphasizedText weight="medium" emphasis={{ color: 'brand', weight: 'bold' }}>
-            {bindPunctuation(entry.example.text)}
-          </EmphasizedText>
-          {exampleTranslation !== undefined && (
-            <Text variant="bodySmall" color="secondary">
-              {exampleTranslation}
-            </Text>
-          )}
-        </Column>
+        <ExampleText text={entry.example.text} translation={exampleTranslation} weight="medium" />
         <SaveCardButton
           size="icon"
           content={createCardContent(targetLang, { ...entry, translation: entry.definition })}

@@ -36,7 +36,7 @@ function ModuleEntry({ module, progress, isExpanded, onExpand }: ModuleEntryProp
   const [firstLesson] = module.lessons;
 
   function openLesson(lessonId: string): void {
-    openDestination({ name: 'Lesson', params: { lessonId } }, { isFree: !isLocked });
+    openDestination({ name: 'Lesson', params: { lessonId } }, { isLocked });
   }
 
   if (!isExpanded) {

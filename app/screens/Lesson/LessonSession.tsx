@@ -2,11 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import type { Level, ModuleRead } from '@/api/generated';
 import { finishLesson, type LessonResult } from '@/database/lessons';
-import { isModuleFree } from '@/domain/access';
 import type { QuizScore } from '@/domain/questionQueue';
-import { useHasPremiumAccess } from '@/hooks/useAccount';
 import { useLocalMutation } from '@/hooks/useDatabase';
-import { useAccountStore } from '@/stores/account';
 
 import { LessonPlayer } from './LessonPlayer';
 import { LockedLesson } from './LessonStates';
@@ -14,6 +11,7 @@ import { LessonSummary } from './LessonSummary';
 import { promoteEnrollment } from './promotion';
 import { PromotionPage } from './PromotionPage';
 import type { LessonStart } from './useLessonStart';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 /** One attempt at a loaded lesson: the steps, a promotion if one is earned, and the summary. */
 export function LessonSession({
@@ -21,11 +19,7 @@ export function LessonSession({
   initialStepIndex,
   modules,
 }: LessonStart & { modules: ModuleRead[] }): ReactNode {
-  const hasPremiumAccess = useHasPremiumAccess();
-  const enrollmentLevel = useAccountStore(
-    ({ enrollments }) =>
-      enrollments.find(({ targetLang }) => targetLang === lesson.targetLang)?.level ?? 'A1',
-  );
+  const isModuleOpen = useIsModuleOpen();
   const [result, setResult] = useState<LessonResult | null>(null);
   const [promotedLevel, setPromotedLevel] = useState<Level | null>(null);
   const finishMutation = useLocalMutation((connection, score: QuizScore) =>
@@ -46,22 +40,11 @@ export function LessonSession({
       />
     );
   }
-  if (result) {
-    return (
-      <LessonSummary
-        lesson={lesson}
-        modules={modules}
-        enrollmentLevel={enrollmentLevel}
-        result={result}
-      />
-    );
-  }
+  if (result) return <LessonSummary lesson={lesson} modules={modules} result={result} />;
 
   // The server never sees a downloaded lesson being opened, so access is also decided here.
-  const isFree = modules.some(
-    (module) => module.id === lesson.moduleId && isModuleFree(module, enrollmentLevel),
-  );
-  if (!isFree && !hasPremiumAccess) return <LockedLesson lessonId={lesson.id} />;
+  const module = modules.find(({ id }) => id === lesson.moduleId);
+  if (module && !isModuleOpen(module)) return <LockedLesson lessonId={lesson.id} />;
 
   return (
     <LessonPlayer

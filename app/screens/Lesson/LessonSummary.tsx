@@ -4,17 +4,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LessonRead, Level, ModuleRead } from '@/api/generated';
+import type { LessonRead, ModuleRead } from '@/api/generated';
 import { CelebrationPage } from '@/components/CelebrationPage';
 import { DailyGoalRow } from '@/components/DailyGoalRow';
 import { SummaryStats } from '@/components/StatTiles';
 import type { LessonResult } from '@/database/lessons';
 import { Button, IconTile, ListGroup, ListRow, Row } from '@/design-system';
-import { isModuleFree } from '@/domain/access';
-import { findFollowingLesson } from '@/domain/lessons';
-import { useHasPremiumAccess } from '@/hooks/useAccount';
+import { findFollowingLesson } from '@/domain/courseProgress';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 const PREVIEW_WORD_COUNT = 3;
 
@@ -26,14 +25,13 @@ function formatWordPreview(words: string[]): string {
 interface SummaryActionsProps {
   lesson: LessonRead;
   modules: ModuleRead[];
-  enrollmentLevel: Level;
 }
 
-function SummaryActions({ lesson, modules, enrollmentLevel }: SummaryActionsProps): ReactNode {
+function SummaryActions({ lesson, modules }: SummaryActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openDestination = useOpenDestination();
-  const hasPremiumAccess = useHasPremiumAccess();
+  const isModuleOpen = useIsModuleOpen();
   const homeButtonProps = {
     label: t('common.tabs.Home'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true }),
@@ -42,16 +40,19 @@ function SummaryActions({ lesson, modules, enrollmentLevel }: SummaryActionsProp
   const following = findFollowingLesson(modules, lesson.id);
   if (!following) return <Button {...homeButtonProps} />;
 
-  const isFree = isModuleFree(following.module, enrollmentLevel);
+  const isLocked = !isModuleOpen(following.module);
   return (
     <Row gap="xs" align="stretch">
       <Button variant="secondary" {...homeButtonProps} />
       <Button
         label={t('lesson.summary.nextLesson')}
-        icon={isFree || hasPremiumAccess ? undefined : lockIcon}
+        icon={isLocked ? lockIcon : undefined}
         style={{ flex: 1 }}
         onPress={() =>
-          openDestination({ name: 'Lesson', params: { lessonId: following.lesson.id } }, { isFree })
+          openDestination(
+            { name: 'Lesson', params: { lessonId: following.lesson.id } },
+            { isLocked },
+          )
         }
       />
     </Row>

@@ -14,6 +14,7 @@ import { FeatureCard, FeatureCardIcon } from '@/components/FeatureCard';
 import { Icon, INK, radii, Row, spacing, Text } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
+import { GAME_TITLE } from '@/domain/game';
 
 type WidthProps = Pick<ComponentProps<typeof FeatureCard>, 'width'>;
 
@@ -44,7 +45,7 @@ export function GameCard(): ReactNode {
       width="full"
       fill="brand"
       label={t('practice.game.label')}
-      title="Word Runner"
+      title={GAME_TITLE}
       artwork="running"
       onPress={() => openDestination({ name: 'GameLevels' })}
     >

@@ -8,9 +8,9 @@ import { CourseSwitcher } from '@/components/CourseSwitcher';
 import { TitleHeader } from '@/components/Headers';
 import { Entrance, IconTile, ListGroup, ListRow, Page, spacing } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
-import { useDueCardCount } from '@/hooks/useDueCardCount';
 
 import { DrillCard, ExamsCard, GameCard, QuizCard, ScenariosCard } from './PracticeCards';
+import { useDeckSummary } from '@/hooks/useDeckSummary';
 
 function CardsWithGame(): ReactNode {
   return (
@@ -51,7 +51,7 @@ export function PracticeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { targetLang } = useActiveEnrollment();
-  const dueCardCount = useDueCardCount();
+  const dueCardCount = useDeckSummary().data?.dueCount;
 
   return (
     <Page

@@ -1,4 +1,7 @@
-import { addWeeks, eachWeekOfInterval, parseISO, subWeeks } from 'date-fns';
+import { addWeeks } from 'date-fns/addWeeks';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+import { subWeeks } from 'date-fns/subWeeks';
 import { sumBy } from 'es-toolkit';
 
 import { type ActivitySummary, getLocalDate } from '@/domain/activities';

@@ -1,11 +1,10 @@
-import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CelebrationPage } from '@/components/CelebrationPage';
 import { DailyGoalRow } from '@/components/DailyGoalRow';
-import { StatTile } from '@/components/StatTiles';
+import { StatTile, XpTile } from '@/components/StatTiles';
 import { Button, ListGroup, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import type { QuizScore } from '@/domain/questionQueue';
@@ -33,12 +32,7 @@ export function QuizSummary({ score, onRestart }: QuizSummaryProps): ReactNode {
       footer={footer}
     >
       <Row gap="xs" align="stretch">
-        <StatTile
-          picture={voltagePicture}
-          value={BASE_XP.quiz}
-          prefix="+"
-          label={t('progress.xpEarned')}
-        />
+        <XpTile xp={BASE_XP.quiz} />
         <StatTile value={t('questions.score', { ...score })} label={t('questions.scoreLabel')} />
       </Row>
       <ListGroup>

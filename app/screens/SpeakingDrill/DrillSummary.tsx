@@ -1,5 +1,4 @@
 import checkPicture from '@iconify-icons/fluent-emoji-flat/check-mark-button';
-import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import { useNavigation } from '@react-navigation/native';
 import { meanBy, uniqBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -9,7 +8,7 @@ import type { SpeechAttemptRead, WordScore } from '@/api/generated';
 import { CelebrationPage } from '@/components/CelebrationPage';
 import { WordScores } from '@/components/speech/WordScores';
 import { StateView } from '@/components/StateView';
-import { StatTile } from '@/components/StatTiles';
+import { StatTile, XpTile } from '@/components/StatTiles';
 import { Button, Card, Page, Row, Text } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import { isPassingScore, listWeakWords, stripOuterPunctuation } from '@/domain/pronunciation';
@@ -56,12 +55,7 @@ export function DrillSummary({ attempts, phraseCount, onRestart }: DrillSummaryP
   return (
     <CelebrationPage title={t('drill.summary.title')} subtitle={t('drill.title')} footer={footer}>
       <Row gap="xs" align="stretch">
-        <StatTile
-          picture={voltagePicture}
-          value={passedCount * BASE_XP.drillPhrase}
-          prefix="+"
-          label={t('progress.xpEarned')}
-        />
+        <XpTile xp={passedCount * BASE_XP.drillPhrase} />
         <StatTile
           picture={checkPicture}
           value={`${passedCount}/${phraseCount}`}

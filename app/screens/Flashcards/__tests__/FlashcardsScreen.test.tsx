@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { getUnixTime, setHours, startOfTomorrow } from 'date-fns';
+import { getUnixTime } from 'date-fns/getUnixTime';
+import { setHours } from 'date-fns/setHours';
+import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { range } from 'es-toolkit';
 
 import type { CardRecord } from '@/api/generated';

@@ -1,10 +1,10 @@
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { usePlayback } from '@/hooks/speech/usePlayback';
 import { type Recorder, useRecorder } from '@/hooks/speech/useRecorder';
 
 import type { Run } from './useGameRun';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 export interface RunAudio {
   recorder: Recorder;
@@ -17,7 +17,7 @@ export interface RunAudio {
 /** Keeps the microphone open, except while a prompt is played: iOS cannot do both at once. */
 export function useRunAudio(run: Run, promptIndex: number, isPaused: boolean): RunAudio {
   const { state, connection, interruption } = run;
-  const isForeground = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isAppActive = useIsAppActive();
   const { playAudio, stopAudio } = usePlayback();
   const recorder = useRecorder({
     maxDurationSeconds: Infinity,
@@ -28,7 +28,7 @@ export function useRunAudio(run: Run, promptIndex: number, isPaused: boolean): R
 
   const text = [...state.walls, ...state.questions][promptIndex]?.text ?? '';
   const isQuestion = promptIndex >= state.walls.length;
-  const isActive = isForeground && !isPaused && promptIndex === state.promptIndex;
+  const isActive = isAppActive && !isPaused && promptIndex === state.promptIndex;
   // The guardian asks each question aloud once, unprompted.
   const isPlaybackPending = playback.promptIndex === promptIndex ? playback.isPending : isQuestion;
   const isPlayingPrompt = isActive && isPlaybackPending;

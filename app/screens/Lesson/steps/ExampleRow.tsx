@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExampleSentence, TargetLanguage } from '@/api/generated';
-import { EmphasizedText } from '@/components/EmphasizedText';
 import { SpeakButton } from '@/components/speech/SpeakButton';
-import { Column, Row, type TextProps } from '@/design-system';
+import { Row, type TextProps } from '@/design-system';
 import { stripEmphasis } from '@/domain/emphasis';
 import { useLocalization } from '@/hooks/useLocalization';
+import { ExampleText } from '@/components/ExampleText';
 
 interface ExampleRowProps extends Pick<TextProps, 'weight'> {
   example: ExampleSentence;
@@ -21,16 +21,7 @@ export function ExampleRow({ example, targetLang, leading, weight }: ExampleRowP
     <Row gap="sm">
       {leading}
       <Row flex={1}>
-        <Column flex={1}>
-          <EmphasizedText weight={weight} emphasis={{ color: 'brand', weight: 'bold' }}>
-            {example.text}
-          </EmphasizedText>
-          {translation !== undefined && (
-            <EmphasizedText variant="bodySmall" color="secondary">
-              {translation}
-            </EmphasizedText>
-          )}
-        </Column>
+        <ExampleText text={example.text} translation={translation} weight={weight} />
         <SpeakButton
           source={{ text: example.text, targetLang }}
           label={t('lesson.listenTo', { text: stripEmphasis(example.text) })}

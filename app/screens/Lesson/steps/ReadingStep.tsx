@@ -32,6 +32,7 @@ export function ReadingStep({ lesson, payload, controls }: StepProps<Reading>): 
         ...controls,
         nextLabel: t('lesson.next.questions'),
         onNext: () => setPhase('questions'),
+        onBack: selectedEntry ? () => setSelectedEntry(null) : controls.onBack,
       }}
       pose="thinking"
       title={payload.title}

@@ -27,7 +27,7 @@ export function TranscriptPage({ lesson, payload, controls }: StepProps<Listenin
   );
   return (
     <StepPage
-      controls={controls}
+      controls={selectedEntry ? { ...controls, onBack: () => setSelectedEntry(null) } : controls}
       pose="listening"
       title={t('lesson.transcript')}
       bottomPanel={wordPanel}
