@@ -30,7 +30,6 @@ export function BottomPanel({
         <ScrollView
           bounces={false}
           keyboardShouldPersistTaps="handled"
-          style={styles.scrollView}
           contentContainerStyle={styles.content}
         >
           {children}
@@ -51,8 +50,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radii.panel,
     boxShadow: '0 -8px 24px rgba(0, 0, 0, 0.12)',
   },
-  // Unlike CSS, Yoga stretches the panel to its maxHeight around a child that may grow.
-  scrollView: { flexGrow: 0 },
   content: { gap: spacing.sm },
   footer: { gap: spacing.xs },
 });
