@@ -1,7 +1,6 @@
 import lightbulbIcon from '@iconify-icons/fluent/lightbulb-24-filled';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import type { ScenarioGoalRead } from '@/api/generated';
 import { Sheet } from '@/components/Sheet';
@@ -16,11 +15,6 @@ export function HintButton({ goal }: { goal: ScenarioGoalRead }): ReactNode {
   const { localizeText } = useLocalization();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <Button
@@ -28,7 +22,7 @@ export function HintButton({ goal }: { goal: ScenarioGoalRead }): ReactNode {
         variant="secondary"
         icon={lightbulbIcon}
         label={t('tutor.scenario.hint')}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
       />
       <Sheet title={t('tutor.scenario.hintTitle')} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <ListGroup title={localizeText(goal.title)}>

@@ -3,7 +3,7 @@ import topicsIcon from '@iconify-icons/fluent/grid-24-filled';
 import languageIcon from '@iconify-icons/fluent/local-language-24-filled';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import type { ChatMessageRead, ChatThreadRead } from '@/api/generated';
 import { createDraft } from '@/components/chat/draft';
@@ -35,11 +35,6 @@ export function QuickActions({
     setOpenSheet(null);
   }
 
-  function showTopics(): void {
-    Keyboard.dismiss();
-    setOpenSheet('topics');
-  }
-
   function repeatSlowly(): void {
     const audioUrl = conversation.messages.at(-1)?.slowAudioUrl;
     if (audioUrl) void playAudio({ audioUrl });
@@ -59,7 +54,7 @@ export function QuickActions({
 
   const actions = [
     { icon: languageIcon, label: t('tutor.phrases.title'), onPress: () => setOpenSheet('phrases') },
-    { icon: topicsIcon, label: t('tutor.topics.open'), onPress: showTopics },
+    { icon: topicsIcon, label: t('tutor.topics.open'), onPress: () => setOpenSheet('topics') },
     { icon: turtleIcon, label: t('tutor.slower'), onPress: repeatSlowly },
   ];
   return (
