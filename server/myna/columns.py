@@ -24,7 +24,7 @@ class ValidatedJson(TypeDecorator[Any]):
     impl = JSONB(none_as_null=True)
     cache_ok = True
 
-    def __init__(self, value_type: object) -> None:
+    def __init__(self, value_type: type[object]) -> None:
         super().__init__()
         self.value_type = value_type
         self._adapter: TypeAdapter[object] = TypeAdapter(value_type)
@@ -36,6 +36,6 @@ class ValidatedJson(TypeDecorator[Any]):
         return None if value is None else self._adapter.validate_python(value)
 
 
-def create_json_column(value_type: object, *, nullable: bool = False) -> Column[Any]:
+def create_json_column(value_type: type[object], *, nullable: bool = False) -> Column[Any]:
     """Store a Pydantic-compatible type as JSONB. Assign a new value: mutation is not tracked."""
     return Column(ValidatedJson(value_type), nullable=nullable)

@@ -9,7 +9,7 @@ from sqlalchemy import URL, make_url
 from sqlalchemy.ext.asyncio import create_async_engine
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-POOL_SIZE = 10
+POOL_SIZE = 15
 # The app abandons a request after 30 s, and the 503 response must arrive earlier.
 CONNECTION_TIMEOUT_SECONDS = 10
 _CALLBACKS_KEY = "after_commit_callbacks"
@@ -31,6 +31,8 @@ class Database:
         self._engine = create_async_engine(
             create_driver_url(database_url),
             pool_size=POOL_SIZE,
+            # Overflow connections are closed after each use, which slows a busy process further.
+            max_overflow=0,
             pool_pre_ping=True,
             pool_timeout=CONNECTION_TIMEOUT_SECONDS,
             connect_args={"connect_timeout": CONNECTION_TIMEOUT_SECONDS},

@@ -9,13 +9,14 @@ import schemathesis
 REPLACEMENT_PROBABILITY = 0.8
 
 random = Random(1)
-valid_values_by_name = json.loads(Path("values.json").read_text())
-valid_values_by_name["audio"] = [Path("speech.wav").read_bytes()]
+valid_values = json.loads(Path("values.json").read_text())
+valid_values["audio"] = [Path("speech.wav").read_bytes()]
 
 
 @schemathesis.hook("before_call")
 def insert_valid_values(context, case, **kwargs):
     for fields in (case.path_parameters, case.body):
         for name in fields if isinstance(fields, dict) else []:
-            if name in valid_values_by_name and random.random() < REPLACEMENT_PROBABILITY:
-                fields[name] = random.choice(valid_values_by_name[name])
+            values = valid_values.get(f"{case.path} {name}") or valid_values.get(name)
+            if values and random.random() < REPLACEMENT_PROBABILITY:
+                fields[name] = random.choice(values)

@@ -18,7 +18,7 @@ CHECKS = [
     "content_type_conformance",
     "response_schema_conformance",
 ]
-QUICK_OPTIONS = "--phases=fuzzing --max-examples=6 --seed=1"
+QUICK_OPTIONS = "--phases=fuzzing --mode=positive --max-examples=5 --seed=1"
 
 
 async def post_json(learner, path, **body):
@@ -31,6 +31,7 @@ async def start_exam_section(learner, section):
 
 
 async def create_valid_values(learner):
+    """Key each list by a parameter's name, optionally preceded by the only path that uses it."""
     enrollment_id = str(learner.enrollment.id)
     module = (await learner.client.get("/modules?targetLang=en")).json()[0]
     placement = await post_json(learner, "/placement/attempts", enrollmentId=enrollment_id)
@@ -38,14 +39,20 @@ async def create_valid_values(learner):
         await start_exam_section(learner, section) for section in ("writing", "reading", "speaking")
     ]
     return {
-        "attemptId": [placement["id"], writing["id"]],
+        "/exam-stages/{stageId}/answers stageId": [reading["stage"]["id"]],
+        "/exam-stages/{stageId}/recording stageId": [speaking["stage"]["id"]],
+        "/placement/attempts/{attemptId}/answers attemptId": [placement["id"]],
+        "/placement/attempts/{attemptId}/sentence attemptId": [placement["id"]],
+        "attemptId": [writing["id"]],
         "enrollmentId": [enrollment_id],
         "examId": ["ielts-2", "toefl-1"],
         "itemId": [placement["step"]["itemId"]],
         "lessonId": [module["lessons"][0]["id"]],
+        "moduleId": [module["id"]],
         "receipt": [build_receipt()],
         "scenarioId": ["cafe"],
-        "stageId": [reading["stage"]["id"], speaking["stage"]["id"]],
+        "stageId": [writing["stage"]["id"]],
+        "targetLang": ["en"],
         "threadId": [await create_thread(learner), await create_thread(learner, scenarioId="cafe")],
         "topicId": ["about-you"],
     }

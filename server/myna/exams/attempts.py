@@ -25,8 +25,10 @@ from myna.jobs import enqueue_after_commit
 from myna.media.storage import get_recording_prefix
 from myna.resources import Resources
 from myna.users.models import User
+from myna.users.service import lock_user
 
 CREATION_RATE_LIMIT = RateLimitItemPerHour(60, namespace="exam_attempts")
+MAX_LISTED_ATTEMPT_COUNT = 100
 
 
 def get_attempt_prefix(user_id: UUID, attempt_id: UUID) -> str:
@@ -56,7 +58,7 @@ async def get_or_create_attempt(resources: Resources, user: User, body: ExamAtte
     attempt = _build_attempt(user, mock_test, body.section)
     async with resources.database.open_transaction() as session:
         # The lock makes concurrent requests find each other's attempt.
-        await session.get(User, user.id, with_for_update={"key_share": True})
+        await lock_user(session, user)
         query = select(MockAttempt).filter_by(
             user_id=user.id, exam_id=body.exam_id, state=ExamAttemptState.IN_PROGRESS
         )
@@ -96,7 +98,7 @@ def _build_stages(attempt: MockAttempt, mock_test: MockTest) -> list[MockStage]:
 
 
 async def list_attempts(session: AsyncSession, user: User) -> Sequence[MockAttempt]:
-    query = select(MockAttempt).where(MockAttempt.user_id == user.id)
+    query = select(MockAttempt).filter_by(user_id=user.id).limit(MAX_LISTED_ATTEMPT_COUNT)
     return (await session.exec(query.order_by(col(MockAttempt.started_at).desc()))).all()
 
 

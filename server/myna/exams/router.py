@@ -42,7 +42,7 @@ async def get_exam_course(
 
 @router.get("/exam-attempts")
 async def list_exam_attempts(user: PremiumUser, session: SessionDep) -> list[ExamAttemptSummary]:
-    """Unfinished attempts and past results, newest first."""
+    """The latest 100 unfinished attempts and past results, newest first."""
     return list(map(ExamAttemptSummary.model_validate, await attempts.list_attempts(session, user)))
 
 
