@@ -8,8 +8,9 @@ import { fakeGoogleSignIn } from './fakes/googleSignIn';
 import { fakeReminders } from './fakes/reminders';
 import { API_PORT } from './ports';
 
-// The API runs on the machine that serves the bundle.
-const hostname = Constants.expoConfig?.hostUri?.replace(/:\d+$/, '');
+// The API runs on the machine that serves the bundle. Only Expo Go reports that machine's address.
+const hostname =
+  Constants.expoConfig?.hostUri?.replace(/:\d+$/, '') ?? process.env.EXPO_PUBLIC_NETWORK_ADDRESS;
 
 export const phoneServices: Services = {
   ...nativeServices,

@@ -24,8 +24,13 @@ const { result } = concurrently(
     {
       name: 'app',
       command: `expo start dev --port ${METRO_PORT}`,
-      // With these, Expo needs neither the internet nor a desktop.
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      env: {
+        EXPO_PUBLIC_NETWORK_ADDRESS: networkAddress,
+        // With these, Expo needs neither the internet nor a desktop.
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        EXPO_UNSTABLE_HEADLESS: '1',
+      },
     },
   ],
   { killOthersOn: ['failure', 'success'], prefixColors: ['auto'] },
