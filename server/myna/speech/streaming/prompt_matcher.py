@@ -10,9 +10,8 @@ from myna.speech.recognition.lexicon import load_lexicon
 from myna.speech.recognition.recognizer import Grammar, Recognizer
 from myna.speech.scoring.reference import parse_reference
 
-FREQUENT_WORD_COUNT = 300
-SIMILAR_WORD_COUNT = 0
-PROMPT_WEIGHT = 10
+FREQUENT_WORD_COUNT = 100
+PROMPT_WEIGHT = 8
 POLL_INTERVAL_SECONDS = 0.05
 # The decoder guesses a word from its first sounds, so a match must survive more audio.
 CONFIRMATION_SECONDS = 0.25
@@ -35,7 +34,7 @@ class PromptMatcher:
             raise UnsupportedTextError("a prompt has no word in the recognizer's vocabulary")
         tokens = [token for prompt in self._prompts for token in prompt]
         lexicon = load_lexicon(language)
-        competitors = lexicon.find_competitors(tokens, FREQUENT_WORD_COUNT, SIMILAR_WORD_COUNT)
+        competitors = lexicon.find_competitors(tokens, FREQUENT_WORD_COUNT, similar_count=0)
         competitors += parse_reference(" ".join(distractors), language, is_known).known_tokens
         grammar = Grammar(self._prompts, competitors, PROMPT_WEIGHT)
         self._stream = recognizer.open_grammar_stream(language, grammar)
