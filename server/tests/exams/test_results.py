@@ -7,6 +7,7 @@ import time_machine
 from arq.constants import in_progress_key_prefix
 
 from myna.exams.jobs import process_due_exam_attempts, score_exam_attempt
+from myna.exams.scoring.bands import round_to_half
 from tests.language_model_server import serve_language_model
 
 
@@ -63,7 +64,7 @@ async def test_task_two_counts_double(start_attempt, run_jobs):
     total = (await driver.reload_attempt())["result"]["total"]
 
     task_two_band = (await driver.get_review("writing"))[1]["assessments"][0]["score"]
-    assert abs(total - task_two_band * 2 / 3) <= 0.5
+    assert total == round_to_half(task_two_band * 2 / 3)
 
 
 async def test_finishing_early_scores_only_started_sections(start_attempt, run_jobs):

@@ -4,6 +4,8 @@ from pathlib import Path
 
 import pytest
 
+from myna.content.exams.terms import ExamSection, ExamType
+from myna.exams.scoring.sections import AssessedItem, score_section
 from myna.exams.scoring.writing import assess_essay
 from tests.exams.content import EXAM_CONTENT, list_entries
 
@@ -102,6 +104,26 @@ def test_good_answer_to_same_task_of_other_test_is_off_topic(assess_text, task_i
     other_task_id = task_id.translate(str.maketrans("12", "21"))
 
     assert assess_text(task_id, get_sample_answer(other_task_id)).flag == "offTopic"
+
+
+def test_barely_relevant_essay_gets_a_low_band_instead_of_zero(assess_text):
+    conclusion = "I think that job in the garden gave her more knowledge than any university."
+    text = f"{OFF_TOPIC_ESSAY} {conclusion}"
+
+    assert 2.5 <= assess_text("ielts-1-essay", text).score <= 4
+
+
+@pytest.mark.parametrize(("answered_task", "weight"), [("report", 1 / 3), ("essay", 2 / 3)])
+def test_ielts_band_follows_the_weight_of_each_task(assess_text, answered_task, weight):
+    items = []
+    for task in ("report", "essay"):
+        task_id = f"ielts-1-{task}"
+        text = get_sample_answer(task_id) if task == answered_task else ""
+        items.append(AssessedItem(TASKS[task_id][1], assess_text(task_id, text)))
+
+    band = score_section(ExamType.IELTS, ExamSection.WRITING, None, items).band
+
+    assert band == pytest.approx(weight * max(item.assessment.score for item in items), abs=0.25)
 
 
 def test_twenty_words_get_band_one(assess_text):

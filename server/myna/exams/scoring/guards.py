@@ -3,10 +3,8 @@
 from collections.abc import Iterator, Sequence
 from statistics import mean
 
-import numpy as np
-
 from myna.exams.schemas.results import ExamAnswerFlag
-from myna.exams.scoring.relevance import Topic, measure_coverage, measure_similarity
+from myna.exams.scoring.relevance import Topic, measure_relevance_ratio
 from myna.exams.scoring.text import is_known_word, split_words
 from myna.exams.scoring.word_order import CLASS_INDEXES_BY_WORD, measure_word_order
 from myna.exams.scoring.writing_model import load_writing_model
@@ -14,14 +12,13 @@ from myna.exams.scoring.writing_model import load_writing_model
 COPIED_PHRASE_LENGTH = 6
 REPEATED_PHRASE_LENGTH = 10
 MAX_COPIED_RATIO = 0.6
-MAX_REPEATED_RATIO = 0.45
+# A text that is pasted twice has a ratio of 0.5.
+MAX_REPEATED_RATIO = 0.48
 MAX_TOO_SHORT_WORD_COUNT = 20
 MIN_FUNCTION_WORD_RATIO = 0.2
 MIN_KNOWN_WORD_RATIO = 0.85
 MIN_WORD_ORDER = -0.05
-MIN_SIMILARITY = 0.05
-# The fewer key points an answer covers, the more similarity it needs to count as on topic.
-MIN_SIMILARITY_BY_COVERAGE = ([0.25, 0.35, 0.5, 0.65], [0.25, 0.13, 0.13, MIN_SIMILARITY])
+MIN_RELEVANCE_RATIO = 0.65
 
 
 def _list_phrases(words: Sequence[str], length: int) -> Iterator[tuple[str, ...]]:
@@ -61,12 +58,6 @@ def find_originality_flag(words: Sequence[str], task_text: str) -> ExamAnswerFla
     return None
 
 
-def _is_off_topic(text: str, topic: Topic) -> bool:
-    coverage = measure_coverage(text, topic.key_points)
-    min_similarity = float(np.interp(coverage, *MIN_SIMILARITY_BY_COVERAGE))
-    return measure_similarity(text, topic) < min_similarity
-
-
 def find_essay_flag(text: str, topic: Topic) -> ExamAnswerFlag | None:
     words = split_words(text)
     if not words:
@@ -83,4 +74,6 @@ def find_essay_flag(text: str, topic: Topic) -> ExamAnswerFlag | None:
     word_order = measure_word_order(text, load_writing_model().bigram_weights)
     if not has_function_words or word_order < MIN_WORD_ORDER:
         return ExamAnswerFlag.INCOHERENT
-    return ExamAnswerFlag.OFF_TOPIC if _is_off_topic(text, topic) else None
+    if measure_relevance_ratio(text, topic) < MIN_RELEVANCE_RATIO:
+        return ExamAnswerFlag.OFF_TOPIC
+    return None

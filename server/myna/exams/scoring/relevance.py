@@ -6,12 +6,17 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from statistics import mean
 
+import numpy as np
+
 from myna.exams.scoring.text import get_lemma, get_zipf, is_known_word, split_words
 from myna.exams.scoring.word_order import CLASS_INDEXES_BY_WORD
 
 # A word this frequent says nothing about the topic, and each step below it says more.
 GENERAL_WORD_ZIPF = 6.3
 MAX_WORD_WEIGHT = 2.0
+MIN_SIMILARITY = 0.05
+# The fewer key points an answer covers, the more similarity it needs to count as on topic.
+EXPECTED_SIMILARITY_BY_COVERAGE = ([0.25, 0.35, 0.5, 0.65], [0.25, 0.13, 0.13, MIN_SIMILARITY])
 
 
 @dataclass(frozen=True)
@@ -47,3 +52,10 @@ def measure_coverage(text: str, key_points: Sequence[str]) -> float:
     """Return the share of `key_points` of which `text` uses at least one word."""
     lemmas = count_content_lemmas(text)
     return mean(bool(lemmas & count_content_lemmas(key_point)) for key_point in key_points)
+
+
+def measure_relevance_ratio(text: str, topic: Topic) -> float:
+    """Return the similarity of `text`, relative to the one expected at its coverage."""
+    coverage = measure_coverage(text, topic.key_points)
+    expected_similarity = float(np.interp(coverage, *EXPECTED_SIMILARITY_BY_COVERAGE))
+    return measure_similarity(text, topic) / expected_similarity

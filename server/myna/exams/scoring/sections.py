@@ -73,7 +73,13 @@ def score_section(
         return result
 
     result.criteria = _average_criteria(exam_type, items)
-    if exam_type is ExamType.IELTS and result.criteria:
+    if exam_type is ExamType.IELTS and section is ExamSection.WRITING:
+        # Each task has a criterion of its own, so the mean of `criteria` would lose the weights.
+        task_bands = [item.assessment.score or 0 for item in items]
+        weights = [_get_weight(exam_type, item.entry) for item in items]
+        result.band = bands.round_to_half(fmean(task_bands, weights))
+        return result
+    if exam_type is ExamType.IELTS and section is ExamSection.SPEAKING:
         result.band = bands.compute_total([criterion.score for criterion in result.criteria])
         return result
 

@@ -17,8 +17,14 @@ from myna.exams.schemas.results import (
 from myna.exams.scoring.bands import MAX_RATING
 from myna.exams.scoring.criteria import WRITING_CRITERIA, Ratings, assess_criteria
 from myna.exams.scoring.essay_features import Essay, measure_essay
-from myna.exams.scoring.guards import MIN_SIMILARITY, count_original_words, find_essay_flag
-from myna.exams.scoring.relevance import Topic, measure_coverage, measure_similarity
+from myna.exams.scoring.guards import count_original_words, find_essay_flag
+from myna.exams.scoring.relevance import (
+    MIN_SIMILARITY,
+    Topic,
+    measure_coverage,
+    measure_relevance_ratio,
+    measure_similarity,
+)
 from myna.exams.scoring.writing_model import Trait, load_writing_model
 from myna.exams.stages import NumberedItem
 from myna.languages import TargetLanguage
@@ -28,6 +34,8 @@ MIN_RATING = 1.0
 CORPUS_RATING_SCALE = ([0, 4, 5, 5.3], [MIN_RATING, 3.65, 5, MAX_RATING])
 FULL_LENGTH_RATIO = 0.9
 FULL_SIMILARITY = 0.2
+LOW_RELEVANCE_RATIO = 0.9
+FULL_RELEVANCE_RATIO = 1.5
 REPORT_WITHOUT_DATA_MAX_RATING = 2.7
 
 _POLITENESS_PATTERNS = [
@@ -66,11 +74,22 @@ def _rate_traits(essay: Essay) -> dict[Trait, float]:
     }
 
 
+def _compute_max_rating(text: str, topic: Topic, length_ratio: float) -> float:
+    """A short or barely relevant text is too little evidence of any skill."""
+    measurements = [
+        (length_ratio, [0.1, FULL_LENGTH_RATIO]),
+        (measure_similarity(text, topic), [MIN_SIMILARITY, FULL_SIMILARITY]),
+        (measure_relevance_ratio(text, topic), [LOW_RELEVANCE_RATIO, FULL_RELEVANCE_RATIO]),
+    ]
+    return min(
+        float(np.interp(value, bounds, [MIN_RATING, MAX_RATING])) for value, bounds in measurements
+    )
+
+
 def _rate_essay(essay: Essay, topic: Topic, task: WritingTask) -> Ratings:
     traits = _rate_traits(essay)
     overall = traits["overall"]
     length_ratio = count_original_words(essay.text, topic.task_text) / essay.min_word_count
-    similarity = measure_similarity(essay.text, topic)
     relevance = overall * np.interp(
         measure_coverage(essay.text, topic.key_points), [0, 1], [0.3, 1]
     )
@@ -86,11 +105,7 @@ def _rate_essay(essay: Essay, topic: Topic, task: WritingTask) -> Ratings:
         ExamSkill.VOCABULARY: traits["vocabulary"],
         ExamSkill.GRAMMAR: traits["grammar"],
     }
-    # A short or barely relevant text is too little evidence of any skill.
-    max_rating = min(
-        np.interp(length_ratio, [0.1, FULL_LENGTH_RATIO], [MIN_RATING, MAX_RATING]),
-        np.interp(similarity, [MIN_SIMILARITY, FULL_SIMILARITY], [MIN_RATING, MAX_RATING]),
-    )
+    max_rating = _compute_max_rating(essay.text, topic, length_ratio)
     return {
         skill: float(np.clip(rating, MIN_RATING, max_rating)) for skill, rating in ratings.items()
     }
