@@ -96,6 +96,27 @@ def test_agreement_is_not_corrected_when_another_reading_fits(correct_text):
     assert correct_text("de", "Der Frau gefällt das Kleid.").edits == []
 
 
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Lei è sicuro?",
+        "Lei è proprio sicuro?",
+        "Lei non è mai contento?",
+        "lei è sicuro",
+        "lei è già stato a roma",
+        "Ma Lei è molto stanco.",
+        "Signore, lei è molto simpatico.",
+        "Signor Rossi, lei è arrivato tardi.",
+    ],
+)
+def test_italian_formal_address_to_a_man_is_not_corrected(correct_text, text):
+    assert correct_text("it", text).edits == []
+
+
+def test_italian_statement_about_a_woman_is_corrected(correct_text):
+    assert correct_text("it", "Lei è andato a casa.").fixed_text == "Lei è andata a casa."
+
+
 def test_curly_apostrophe_matches_like_a_straight_one(correct_text):
     assert correct_text("fr", "J’ai allé à l’école.").fixed_text == "Je suis allé à l’école."
 
