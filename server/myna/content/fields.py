@@ -35,6 +35,15 @@ class ContentContext:
     target_language: TargetLanguage | None = None
     level: Level = Level.A1
 
+    @property
+    def own_languages(self) -> set[InterfaceLanguage]:
+        return {InterfaceLanguage(self.target_language)} if self.target_language else set()
+
+    @property
+    def translation_languages(self) -> set[InterfaceLanguage]:
+        is_translated = self.level <= MAX_TRANSLATED_LEVEL
+        return set(InterfaceLanguage) - self.own_languages if is_translated else set()
+
 
 def strip_emphasis(text: str) -> str:
     return text.replace(EMPHASIS_MARKER, "")
@@ -72,25 +81,13 @@ def _validate_all_languages(texts: _TextByLanguage) -> _TextByLanguage:
 
 def _validate_explanation(texts: _TextByLanguage, info: ValidationInfo) -> _TextByLanguage:
     if isinstance(context := info.context, ContentContext):
-        is_translated = context.level <= MAX_TRANSLATED_LEVEL
-        expected = [
-            language
-            for language in InterfaceLanguage
-            if is_translated or language.value == context.target_language
-        ]
-        _require_languages(texts, expected)
+        _require_languages(texts, context.own_languages | context.translation_languages)
     return texts
 
 
 def _validate_translation(texts: _TextByLanguage, info: ValidationInfo) -> _TextByLanguage:
     if isinstance(context := info.context, ContentContext):
-        is_translated = context.level <= MAX_TRANSLATED_LEVEL
-        expected = [
-            language
-            for language in InterfaceLanguage
-            if is_translated and language.value != context.target_language
-        ]
-        _require_languages(texts, expected)
+        _require_languages(texts, context.translation_languages)
     return texts
 
 

@@ -3,7 +3,7 @@
 import re
 from typing import Annotated, Literal, Self
 
-from pydantic import Field, model_validator
+from pydantic import AfterValidator, Field, model_validator
 
 from myna.content.fields import (
     ContentModel,
@@ -14,6 +14,15 @@ from myna.content.fields import (
 )
 
 GAP_MARKER = "___"
+
+
+def _validate_gap_count(text: str) -> str:
+    if (gap_count := text.count(GAP_MARKER)) != 1:
+        raise ValueError(f"expected one {GAP_MARKER}, found gap_count={gap_count}")
+    return text
+
+
+GapText = Annotated[Text, AfterValidator(_validate_gap_count)]
 
 
 def _extract_sorted_words(sentence: str) -> list[str]:
@@ -49,7 +58,7 @@ class GapQuestion(ContentModel):
     """Tapped when it has distractors, otherwise typed."""
 
     type: Literal["gap"]
-    text: Text
+    text: GapText
     """A sentence with one ___."""
     hint: Text | None = None
     """The dictionary form of the missing word."""
@@ -61,9 +70,7 @@ class GapQuestion(ContentModel):
     reason: Explanation
 
     @model_validator(mode="after")
-    def validate_gap(self) -> Self:
-        if (gap_count := self.text.count(GAP_MARKER)) != 1:
-            raise ValueError(f"text must contain one {GAP_MARKER}, found gap_count={gap_count}")
+    def validate_options(self) -> Self:
         require_unique([self.answer, *self.alternatives, *self.distractors], "options")
         return self
 

@@ -10,9 +10,9 @@ from myna.billing.service import PremiumRequiredError, has_premium_access
 from myna.courses.models import Lesson, Module
 from myna.courses.schemas import LessonRead, LessonSummary, ModuleRead
 from myna.courses.steps import create_steps
-from myna.enrollments.service import find_enrollment
+from myna.enrollments.service import get_learner_level
 from myna.errors import NotFoundError
-from myna.languages import Level, TargetLanguage
+from myna.languages import TargetLanguage
 from myna.users.models import User
 
 FREE_MODULE_ORDER = 1
@@ -25,8 +25,7 @@ async def create_open_module_filter(
     is_in_course = col(Module.target_lang) == target_lang
     if await has_premium_access(session, user):
         return is_in_course
-    enrollment = await find_enrollment(session, user, target_lang)
-    level = enrollment.level if enrollment else Level.A1
+    level = await get_learner_level(session, user.id, target_lang)
     return and_(is_in_course, col(Module.order) == FREE_MODULE_ORDER, col(Module.level) <= level)
 
 

@@ -18,7 +18,7 @@ from myna.courses.service import create_open_module_filter
 from myna.drills.glossary import VocabularyIndex
 from myna.drills.schemas import DrillPhrase
 from myna.drills.selection import Phrase, create_phrase, select_phrases
-from myna.enrollments.service import find_enrollment
+from myna.enrollments.service import get_learner_level
 from myna.languages import InterfaceLanguage, Level, TargetLanguage
 from myna.speech.scoring.scorer import PASS_SCORE
 from myna.sync.models import Card, PracticedWord
@@ -30,8 +30,7 @@ MAX_HARD_WORD_COUNT = 20
 async def list_drill_phrases(
     session: AsyncSession, user: User, target_lang: TargetLanguage, content_directory: Path
 ) -> list[DrillPhrase]:
-    enrollment = await find_enrollment(session, user, target_lang)
-    learner_level = enrollment.level if enrollment else Level.A1
+    learner_level = await get_learner_level(session, user.id, target_lang)
     levels = [level for level in Level if level <= learner_level][-2:]
     examples, vocabulary = await _list_course_material(session, user, target_lang, levels)
 

@@ -7,7 +7,7 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.enrollments.models import Enrollment
 from myna.errors import ApiError, NotFoundError
-from myna.languages import Goal, TargetLanguage
+from myna.languages import Goal, Level, TargetLanguage
 from myna.users.models import User
 from myna.users.service import lock_user
 
@@ -44,6 +44,14 @@ async def find_enrollment(
         Enrollment.user_id == user.id, Enrollment.target_lang == target_lang
     )
     return (await session.exec(query)).one_or_none()
+
+
+async def get_learner_level(
+    session: AsyncSession, user_id: UUID, target_lang: TargetLanguage
+) -> Level:
+    """Return A1 without an enrollment in `target_lang`."""
+    query = select(col(Enrollment.level)).filter_by(user_id=user_id, target_lang=target_lang)
+    return (await session.exec(query)).first() or Level.A1
 
 
 async def enroll_user(

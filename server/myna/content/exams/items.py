@@ -8,7 +8,7 @@ from pydantic import Field, model_validator
 
 from myna.content.exams.terms import WritingTask
 from myna.content.fields import ContentModel, Text, require_unique
-from myna.content.questions import GAP_MARKER
+from myna.content.questions import GapText
 
 INCOMPLETE_WORD = re.compile(r"([A-Za-z]+)\[([a-z]+)\]")
 TILE_SEPARATOR = " | "
@@ -55,16 +55,10 @@ class SelectionItem(BaseItem):
 
 class GapItem(BaseItem):
     type: Literal["gap"]
-    prompt: Text
+    prompt: GapText
     answer: Text
     alternatives: list[Text] = []
     """Every other accepted wording and spelling. Numbers in words need no entry."""
-
-    @model_validator(mode="after")
-    def validate_gap(self) -> Self:
-        if (gap_count := self.prompt.count(GAP_MARKER)) != 1:
-            raise ValueError(f"prompt must contain one {GAP_MARKER}, found gap_count={gap_count}")
-        return self
 
 
 class CompletionItem(BaseItem):
