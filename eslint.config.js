@@ -56,6 +56,10 @@ module.exports = defineConfig([
         },
       ],
       'no-nested-ternary': 'error',
+      'no-restricted-imports': [
+        'error',
+        { name: 'date-fns', message: 'Import date-fns/<function>. The index loads 250 modules.' },
+      ],
       // TypeScript checks the same without parsing every imported package again.
       'import/default': 'off',
       'import/export': 'off',

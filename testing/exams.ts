@@ -2,7 +2,7 @@ import type { ExamAttemptRead, ExamPart, ExamStageRead } from '@/api/generated';
 import type { ExamQuestion } from '@/domain/examQuestions';
 
 /** Far from the device's time, so that a test fails when the device's clock is trusted. */
-export const STAGE_START_TIME = '2020-05-12T09:00:00.000Z';
+const STAGE_START_TIME = '2020-05-12T09:00:00.000Z';
 
 export function getServerTime(elapsedSeconds: number): string {
   return new Date(Date.parse(STAGE_START_TIME) + elapsedSeconds * 1000).toISOString();

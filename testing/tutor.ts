@@ -1,5 +1,5 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
-import { addMinutes } from 'date-fns';
+import { addMinutes } from 'date-fns/addMinutes';
 
 import type { ChatMessageRead, Correction, TutorReplyRead, TutorUsageRead } from '@/api/generated';
 

@@ -78,6 +78,28 @@ async function createLessonCards(connection: SqlConnection, lesson: LessonRead):
   return newWords;
 }
 
+interface LessonCompletion extends Pick<LessonRead, 'id' | 'targetLang'> {
+  score: QuizScore;
+  stepCount: number;
+  isRepeat: boolean;
+}
+
+/** Stores the activity and progress of a course or exam lesson, and returns the XP earned. */
+export async function recordLessonCompletion(
+  connection: SqlConnection,
+  { id, targetLang, score, stepCount, isRepeat }: LessonCompletion,
+): Promise<number> {
+  const type = isRepeat ? 'repeatedLesson' : 'lesson';
+  const xp = isRepeat ? BASE_XP.repeatedLesson : getLessonXp(score);
+  await recordActivity(connection, { type, targetLang, subjectId: id, xp });
+  await saveLessonProgress(
+    connection,
+    { id, status: 'done', stepIndex: stepCount - 1 },
+    Math.round(100 * getScoreFraction(score)),
+  );
+  return xp;
+}
+
 /** Stores everything that finishing `lesson` earns. `modules` is the lesson's whole course. */
 export async function finishLesson(
   connection: SqlConnection,
@@ -85,15 +107,13 @@ export async function finishLesson(
 ): Promise<LessonResult> {
   const { id, targetLang, level, steps } = lesson;
   const finishedLessonIds = new Set(await listFinishedLessonIds(connection));
-  const type = finishedLessonIds.has(id) ? 'repeatedLesson' : 'lesson';
-  const xp = type === 'lesson' ? getLessonXp(score) : BASE_XP.repeatedLesson;
-
-  await recordActivity(connection, { type, targetLang, subjectId: id, xp });
-  await saveLessonProgress(
-    connection,
-    { id, status: 'done', stepIndex: steps.length - 1 },
-    Math.round(100 * getScoreFraction(score)),
-  );
+  const xp = await recordLessonCompletion(connection, {
+    id,
+    targetLang,
+    score,
+    stepCount: steps.length,
+    isRepeat: finishedLessonIds.has(id),
+  });
   await saveFinishedQuestions(connection, lesson);
   const newWords = await createLessonCards(connection, lesson);
 

@@ -25,7 +25,7 @@ export { MAX_FONT_SCALE, Span, Text, type TextProps } from './components/Text';
 export { TextField } from './components/TextField';
 export { Touchable } from './components/Touchable';
 export { useAnnouncement } from './components/useAnnouncement';
-export { TAB_BAR_HEIGHT, useBottomInset } from './components/useBottomInset';
+export { useBottomInset } from './components/useBottomInset';
 export { durationsMs, SPRING } from './primitives/motion';
 export {
   applyOpacity,
@@ -38,5 +38,5 @@ export {
 } from './primitives/palette';
 export { FLOATING_SHADOW, MIN_TOUCH_SIZE, radii, spacing } from './primitives/scales';
 export { fontAssets, fontFamilies, typography } from './primitives/typography';
-export type { ColorScheme, TextColor, Tone } from './semantic/colors';
+export type { TextColor, Tone } from './semantic/colors';
 export { ThemeProvider, useTheme } from './semantic/theme';

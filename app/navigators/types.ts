@@ -1,20 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { AccountParamList } from './groups/account';
-import type { CourseParamList } from './groups/course';
-import type { ExamParamList } from './groups/exam';
-import type { GameParamList } from './groups/game';
-import type { LessonParamList } from './groups/lesson';
-import type { ProgressParamList } from './groups/progress';
-import type { SpeechParamList } from './groups/speech';
-import type { TutorParamList } from './groups/tutor';
+import type { ExamSection, ExamType, JoinGameMessage } from '@/api/generated';
 
 export type TabParamList = Record<'Home' | 'Learn' | 'Practice' | 'Tutor' | 'Profile', undefined>;
 
 /** A locked screen that the paywall opens after a purchase. */
 export type Destination =
-  | { name: 'Lesson'; params: LessonParamList['Lesson'] }
+  | { name: 'Lesson'; params: RootStackParamList['Lesson'] }
   | { name: 'Scenarios' | 'ExamPrep' | 'GameLevels'; params?: undefined };
 
 export type RootStackParamList = {
@@ -23,14 +16,27 @@ export type RootStackParamList = {
   CodeEntry: { email: string };
   LanguagePick: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
-} & AccountParamList &
-  CourseParamList &
-  ExamParamList &
-  GameParamList &
-  LessonParamList &
-  ProgressParamList &
-  SpeechParamList &
-  TutorParamList;
+  Paywall: { destination?: Destination } | undefined;
+  Settings: undefined;
+  Placement: undefined;
+  Downloads: undefined;
+  Lesson: { lessonId: string };
+  Quiz: undefined;
+  Flashcards: undefined;
+  Achievements: undefined;
+  SpeakingDrill: undefined;
+  Scenarios: undefined;
+  Scenario: { scenarioId: string };
+  ExamPrep: undefined;
+  ExamSection: { examType: ExamType; section: ExamSection };
+  ExamLesson: { examType: ExamType; lessonId: string };
+  ExamGuides: { examType: ExamType };
+  MockTest: { examId: string; section?: ExamSection };
+  ExamAttempt: { attemptId: string };
+  ExamReview: { attemptId: string; sections: ExamSection[]; section: ExamSection };
+  GameLevels: undefined;
+  GameRun: Pick<JoinGameMessage, 'level' | 'mode'>;
+};
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

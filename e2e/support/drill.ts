@@ -22,5 +22,5 @@ export async function prioritizeFirstPhrase({ client }: Learner): Promise<void> 
 
 export async function openDrill(page: Page, t: TFunction): Promise<void> {
   await page.getByRole('tab', { name: t('common.tabs.Practice') }).click();
-  await page.getByRole('button', { name: t('practice.drill.title') }).click();
+  await page.getByRole('button', { name: t('drill.title') }).click();
 }

@@ -3,14 +3,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Column, getTint, IconButton, radii, Row, spacing, Text } from '@/design-system';
+import {
+  Column,
+  getTint,
+  IconButton,
+  radii,
+  Row,
+  spacing,
+  Text,
+  useAnnouncement,
+} from '@/design-system';
 import { getErrorMessage } from '@/i18n/errorMessages';
 
 export function SendError({ error, onRetry }: { error: Error; onRetry: () => void }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(t('tutor.notSent'));
+
   return (
     <Row gap="sm" style={styles.notice}>
-      <Column flex={1} accessible role="alert" aria-live="polite">
+      <Column flex={1} accessible role="alert">
         <Text variant="bodySmall" weight="bold" color="danger">
           {t('tutor.notSent')}
         </Text>

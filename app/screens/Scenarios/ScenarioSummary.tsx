@@ -1,4 +1,3 @@
-import voltagePicture from '@iconify-icons/fluent-emoji-flat/high-voltage';
 import pencilPicture from '@iconify-icons/fluent-emoji-flat/pencil';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { Correction, ScenarioRead } from '@/api/generated';
 import { CelebrationPage } from '@/components/CelebrationPage';
 import { CorrectionCard } from '@/components/chat/CorrectionCard';
-import { StatTile } from '@/components/StatTiles';
+import { StatTile, XpTile } from '@/components/StatTiles';
 import { Button, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import { useLocalization } from '@/hooks/useLocalization';
@@ -44,12 +43,7 @@ export function ScenarioSummary({
       footer={footer}
     >
       <Row gap="xs" align="stretch">
-        <StatTile
-          picture={voltagePicture}
-          value={BASE_XP.scenario}
-          prefix="+"
-          label={t('progress.xpEarned')}
-        />
+        <XpTile xp={BASE_XP.scenario} />
         <StatTile
           value={`${completedGoalIds.length}/${scenario.goals.length}`}
           label={t('tutor.scenario.summary.goals')}

@@ -1,14 +1,13 @@
-import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TitleHeader } from '@/components/Headers';
-import { StateView } from '@/components/StateView';
-import { Button, Page } from '@/design-system';
+import { Page } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigators/types';
 
 import { ScenarioList } from './ScenarioList';
+import { LockedState } from '@/components/LockedState';
 
 export function ScenariosScreen({ navigation }: ScreenProps<'Scenarios'>): ReactNode {
   const { t } = useTranslation();
@@ -18,14 +17,12 @@ export function ScenariosScreen({ navigation }: ScreenProps<'Scenarios'>): React
       {hasPremiumAccess ? (
         <ScenarioList />
       ) : (
-        <StateView
+        <LockedState
           pose="speaking"
-          badge={{ icon: lockIcon, fill: 'lemon' }}
           title={t('tutor.scenarios.locked.title')}
           message={t('tutor.scenarios.locked.message')}
-          actions={
-            <Button label={t('tutor.unlock')} onPress={() => navigation.navigate('Paywall')} />
-          }
+          actionLabel={t('tutor.unlock')}
+          onUnlock={() => navigation.navigate('Paywall')}
         />
       )}
     </Page>

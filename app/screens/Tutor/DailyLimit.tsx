@@ -1,6 +1,6 @@
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInHour } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

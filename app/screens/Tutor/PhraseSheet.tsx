@@ -9,7 +9,17 @@ import { searchPhrasesMutation } from '@/api/generated/@tanstack/react-query.gen
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { Sheet, type SheetControlProps } from '@/components/Sheet';
 import { SpeakButton } from '@/components/speech/SpeakButton';
-import { Button, Card, Column, Divider, IconButton, Row, Text, TextField } from '@/design-system';
+import {
+  AlertText,
+  Button,
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  Row,
+  Text,
+  TextField,
+} from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { getErrorMessage } from '@/i18n/errorMessages';
 
@@ -100,15 +110,11 @@ function PhraseSearch({ onInsert }: InsertionProps): ReactNode {
           onPress={submitSearch}
         />
       </Row>
-      {error && (
-        <Text role="alert" variant="bodySmall" color="danger">
-          {getErrorMessage(error)}
-        </Text>
-      )}
+      {error && <AlertText>{getErrorMessage(error)}</AlertText>}
       {result?.isMatch === false && (
-        <Text role="alert" color="secondary">
+        <AlertText variant="body" color="secondary">
           {result.phrases.length > 0 ? t('tutor.phrases.nearest') : t('tutor.phrases.empty')}
-        </Text>
+        </AlertText>
       )}
       {result?.phrases.map((phrase, index) => (
         <PhraseCard

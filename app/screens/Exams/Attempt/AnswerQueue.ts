@@ -4,7 +4,8 @@ import { createStore, type StoreApi } from 'zustand';
 import type { ExamAnswer } from '@/api/generated';
 import type { AnswersByNumber } from '@/domain/examQuestions';
 
-import { isTransientError, RETRY_DELAY_MS } from './retries';
+import { RETRY_DELAY_MS } from './retries';
+import { isTransientError } from '@/api/errors';
 
 /** Collects the keystrokes of this period into one request. */
 export const SEND_DELAY_MS = 1000;

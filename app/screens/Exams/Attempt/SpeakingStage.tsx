@@ -33,7 +33,7 @@ import { StatusBanner } from './StatusBanner';
 import { SubmissionFailure } from './SubmissionFailure';
 import { useAnswerRecording } from './useAnswerRecording';
 import { useElapsedSeconds } from './useElapsedSeconds';
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useScheduledAudio } from './useScheduledAudio';
 import { useStageSubmission } from './useStageSubmission';
 

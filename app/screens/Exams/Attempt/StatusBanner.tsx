@@ -11,6 +11,7 @@ import {
   spacing,
   Text,
   type Tone,
+  useAnnouncement,
 } from '@/design-system';
 
 interface StatusBannerProps {
@@ -21,6 +22,8 @@ interface StatusBannerProps {
 }
 
 export function StatusBanner({ icon, tone, message, action }: StatusBannerProps): ReactNode {
+  useAnnouncement(tone === 'brand' ? null : message);
+
   return (
     <Row gap="xs" style={[styles.banner, { backgroundColor: getTint(tone) }]}>
       <Icon icon={icon} size={20} color={tone} />

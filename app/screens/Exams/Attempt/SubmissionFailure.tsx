@@ -6,8 +6,8 @@ import { ErrorState } from '@/components/QueryStates';
 import { StateView } from '@/components/StateView';
 import { Page } from '@/design-system';
 
-import { isTransientError } from './retries';
 import type { StageSubmission } from './useStageSubmission';
+import { isTransientError } from '@/api/errors';
 
 interface SubmissionFailureProps {
   header: ReactNode;

@@ -8,7 +8,7 @@ import {
 } from '@/domain/examTiming';
 import { usePlayback } from '@/hooks/speech/usePlayback';
 
-import { useIsAppActive } from './useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 /**
  * Plays each recording of `stage` once, at its scheduled time, and returns whether one is playing.

@@ -7,8 +7,9 @@ import type { RunningStage } from '@/domain/examTiming';
 import { showToast } from '@/stores/toast';
 
 import { storeAttempt } from './attemptQuery';
-import { isTransientError, RETRY_DELAY_MS } from './retries';
-import { useIsAppActive } from './useIsAppActive';
+import { RETRY_DELAY_MS } from './retries';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { isTransientError } from '@/api/errors';
 
 export interface StageSubmission {
   /** True from the first try until the next stage replaces this one. */

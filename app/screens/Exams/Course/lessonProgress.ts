@@ -1,9 +1,6 @@
-import { recordActivity } from '@/database/activities';
-import { saveLessonProgress } from '@/database/lessons';
+import { recordLessonCompletion, saveLessonProgress } from '@/database/lessons';
 import { getRecord } from '@/database/records';
-import { BASE_XP } from '@/domain/activities';
-import { getLessonXp } from '@/domain/lessons';
-import { getScoreFraction, type QuizScore } from '@/domain/questionQueue';
+import type { QuizScore } from '@/domain/questionQueue';
 import type { SqlConnection } from '@/services/sqlite';
 
 export const LESSON_STEPS = ['technique', 'example', 'practice'] as const;
@@ -28,13 +25,11 @@ export async function finishExamLesson(
   id: string,
   score: QuizScore,
 ): Promise<number> {
-  const type = (await isLessonFinished(connection, id)) ? 'repeatedLesson' : 'lesson';
-  const xp = type === 'lesson' ? getLessonXp(score) : BASE_XP.repeatedLesson;
-  await recordActivity(connection, { type, targetLang: 'en', subjectId: id, xp });
-  await saveLessonProgress(
-    connection,
-    { id, status: 'done', stepIndex: LESSON_STEPS.length - 1 },
-    Math.round(100 * getScoreFraction(score)),
-  );
-  return xp;
+  return recordLessonCompletion(connection, {
+    id,
+    targetLang: 'en',
+    score,
+    stepCount: LESSON_STEPS.length,
+    isRepeat: await isLessonFinished(connection, id),
+  });
 }

@@ -5,7 +5,7 @@ import { listRecords } from '@/database/records';
 import { storeEnrollment, useAccountStore } from '@/stores/account';
 import { API_URL, apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { buildEnrollment, buildEntitlement } from '@testing/builders';
-import { pressTexts } from '@testing/interactions';
+import { pressLabel, pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import {
   completeTranscription,
@@ -28,10 +28,6 @@ import {
 import { TutorScreen } from '../TutorScreen';
 
 const OPENING = buildMessage({ suggestions: [{ text: 'Vivo en Lima.', translation: null }] });
-
-async function pressLabel(label: string) {
-  await fireEventAsync.press(await screen.findByLabelText(label));
-}
 
 function mockOtherThread(text: string) {
   apiMock.onPost('/tutor/threads/current').reply(200, { id: 'thread-2' });
