@@ -17,7 +17,7 @@ from myna.speech.recognition.recognizer import UNKNOWN_WORD, Grammar, Recognized
 
 # A free-speech decoder caches the graph that it expands. That makes reuse about three times
 # faster, but the cache only grows, so both the number and the age of idle decoders are limited.
-MAX_IDLE_DECODER_COUNT = 3
+MAX_IDLE_DECODER_COUNT = 6
 MAX_DECODER_AUDIO_SECONDS = 120
 
 # Kaldi's warnings quote the learner's words.
