@@ -8,7 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
-import { ErrorState } from '@/components/QueryStates';
+import { ErrorState } from '@/components/states/QueryStates';
 import { StandalonePage, ThemeProvider } from '@/design-system';
 import { i18n } from '@/i18n';
 import { ServicesContext } from '@/services/context';

@@ -1,16 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
-import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
-import { DownloadsScreen } from '@/screens/Downloads/DownloadsScreen';
-import { PlacementScreen } from '@/screens/Placement/PlacementScreen';
-import { LessonScreen } from '@/screens/Lesson/LessonScreen';
-import { QuizScreen } from '@/screens/Quiz/QuizScreen';
 import { AchievementsScreen } from '@/screens/Achievements/AchievementsScreen';
-import { FlashcardsScreen } from '@/screens/Flashcards/FlashcardsScreen';
-import { SpeakingDrillScreen } from '@/screens/SpeakingDrill/SpeakingDrillScreen';
-import { ScenarioScreen } from '@/screens/Scenarios/ScenarioScreen';
-import { ScenariosScreen } from '@/screens/Scenarios/ScenariosScreen';
+import { DownloadsScreen } from '@/screens/Downloads/DownloadsScreen';
 import { ExamAttemptScreen } from '@/screens/Exams/Attempt/ExamAttemptScreen';
 import { ExamGuidesScreen } from '@/screens/Exams/Course/ExamGuidesScreen';
 import { ExamLessonScreen } from '@/screens/Exams/Course/ExamLessonScreen';
@@ -18,10 +9,19 @@ import { ExamSectionScreen } from '@/screens/Exams/Course/ExamSectionScreen';
 import { ExamPrepScreen } from '@/screens/Exams/Prep/ExamPrepScreen';
 import { MockTestScreen } from '@/screens/Exams/Prep/MockTestScreen';
 import { ExamReviewScreen } from '@/screens/Exams/Review/ExamReviewScreen';
+import { FlashcardsScreen } from '@/screens/Flashcards/FlashcardsScreen';
 import { GameLevelsScreen } from '@/screens/Game/GameLevelsScreen';
 import { GameRunScreen } from '@/screens/Game/GameRunScreen';
 import { LanguagePickScreen } from '@/screens/LanguagePick/LanguagePickScreen';
+import { LessonScreen } from '@/screens/Lesson/LessonScreen';
+import { PaywallScreen } from '@/screens/Paywall/PaywallScreen';
+import { PlacementScreen } from '@/screens/Placement/PlacementScreen';
+import { QuizScreen } from '@/screens/Quiz/QuizScreen';
+import { ScenarioScreen } from '@/screens/Scenarios/ScenarioScreen';
+import { ScenariosScreen } from '@/screens/Scenarios/ScenariosScreen';
+import { SettingsScreen } from '@/screens/Settings/SettingsScreen';
 import { AccountLoadingScreen } from '@/screens/SignIn/AccountLoadingScreen';
+import { SpeakingDrillScreen } from '@/screens/SpeakingDrill/SpeakingDrillScreen';
 import { useAccountStore } from '@/stores/account';
 
 import { Stack } from './Stack';

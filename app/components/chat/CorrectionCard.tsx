@@ -27,8 +27,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 
 import { type CorrectionSegment, splitCorrection } from './correctionSegments';
 import { EmphasizedText } from '../EmphasizedText';
-import { SaveCardButton } from '../SaveCardButton';
 import { PronunciationSheet } from '../speech/PronunciationSheet';
+import { SaveCardButton } from '../vocabulary/SaveCardButton';
 
 const THIN_SPACE = '\u2009';
 

@@ -11,7 +11,7 @@ import { useServices } from '@/services/context';
 
 import { EmphasizedText } from '../EmphasizedText';
 import { Sheet, type SheetControlProps } from '../Sheet';
-import { StateView } from '../StateView';
+import { StateView } from '../states/StateView';
 
 function PermissionSteps(): ReactNode {
   const { t } = useTranslation();

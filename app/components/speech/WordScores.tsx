@@ -17,7 +17,7 @@ import {
   useTheme,
 } from '@/design-system';
 import { getScoreTone } from '@/domain/pronunciation';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 const MAX_LARGE_TEXT_LENGTH = 48;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AchievementIcon } from '@/components/AchievementIcon';
 import { TitleHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
+import { AchievementIcon } from '@/components/progress/AchievementIcon';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Column, ListGroup, Page, ProgressBar, Row, spacing, Text } from '@/design-system';
 import { type Achievement, groupAchievements } from '@/domain/achievements';
 import { useActivitySummary } from '@/hooks/useActivitySummary';

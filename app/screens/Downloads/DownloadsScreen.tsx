@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TitleHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
-import { StateView } from '@/components/StateView';
+import { QueryFallback } from '@/components/states/QueryStates';
+import { StateView } from '@/components/states/StateView';
 import { Button, Card, Column, Halo, Icon, Page, Row, Text } from '@/design-system';
 import type { Download } from '@/domain/downloads';
 import { useDownloads, useDownloadSummary } from '@/hooks/useDownloads';

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
 import { TitleHeader } from '@/components/Headers';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { QueryFallback } from '@/components/QueryStates';
-import { StateView } from '@/components/StateView';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
+import { StateView } from '@/components/states/StateView';
 import { Button, Page } from '@/design-system';
 import type { QueryState } from '@/hooks/useCachedQuery';
 

@@ -4,8 +4,9 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import type { CardRecord } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
-import { PartOfSpeechLabel } from '@/components/PartOfSpeechLabel';
 import { SpeakButton } from '@/components/speech/SpeakButton';
+import { ExampleText } from '@/components/vocabulary/ExampleText';
+import { PartOfSpeechLabel } from '@/components/vocabulary/PartOfSpeechLabel';
 import {
   Card,
   Column,
@@ -21,7 +22,6 @@ import { bindPunctuation } from '@/domain/punctuation';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { CardPicture } from './CardPicture';
-import { ExampleText } from '@/components/ExampleText';
 
 /** A card saved from the tutor holds a whole sentence. */
 function getWordVariant(word: string): TextProps['variant'] {

@@ -5,8 +5,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateView } from '@/components/StateView';
-import { StatTile } from '@/components/StatTiles';
+import { StatTile } from '@/components/progress/StatTiles';
+import { StateView } from '@/components/states/StateView';
 import type { DeckSummary } from '@/database/cards';
 import { countReviews } from '@/database/reviews';
 import { Button, Row } from '@/design-system';

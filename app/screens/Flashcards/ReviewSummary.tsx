@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CelebrationPage } from '@/components/CelebrationPage';
-import { SummaryStats } from '@/components/StatTiles';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { SummaryStats } from '@/components/progress/StatTiles';
 import { Button } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import type { Grade } from '@/domain/scheduling';

@@ -5,15 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import { listGameLevelsOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { TitleHeader } from '@/components/Headers';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { QueryFallback } from '@/components/QueryStates';
+import { LockedState } from '@/components/states/LockedState';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
 import { GAME_TITLE } from '@/domain/game';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigators/types';
 
 import { LevelMap } from './levels/LevelMap';
-import { LockedState } from '@/components/LockedState';
 
 const SKELETON_HEIGHTS = [140, 190, 190];
 

@@ -1,9 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 
 import { FlowHeader } from '@/components/Headers';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { LoadingState, QueryFallback } from '@/components/QueryStates';
 import { MicrophoneDenied } from '@/components/speech/MicrophoneDenied';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { LoadingState, QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
 import { GAME_TITLE } from '@/domain/game';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';

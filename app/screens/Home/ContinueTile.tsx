@@ -1,21 +1,21 @@
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
-import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
 import playIcon from '@iconify-icons/fluent/play-24-filled';
 import compassPicture from '@iconify-icons/fluent-emoji-flat/compass';
+import trophyPicture from '@iconify-icons/fluent-emoji-flat/trophy';
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FeatureCard } from '@/components/FeatureCard';
 import { getPicture } from '@/components/pictures';
-import { SectionFallback } from '@/components/SectionFallback';
+import { SectionFallback } from '@/components/states/SectionFallback';
 import { Button, ProgressBar } from '@/design-system';
 import type { NextLesson } from '@/domain/courseProgress';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCourseProgress } from '@/hooks/useCourseProgress';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
-import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 const LESSON_STEP_COUNT = 6;
 

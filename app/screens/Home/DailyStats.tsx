@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { DailyGoalRing } from '@/components/DailyGoalRing';
+import { DailyGoalRing } from '@/components/progress/DailyGoalRing';
 import { Card, Column, Icon, Row, spacing, Span, Text, typography } from '@/design-system';
 import { type ActivitySummary, DAILY_GOAL_XP } from '@/domain/activities';
 

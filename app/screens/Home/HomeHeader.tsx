@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { AchievementBanner } from '@/components/AchievementBanner';
-import { CourseSwitcher } from '@/components/CourseSwitcher';
+import { CourseSwitcher } from '@/components/courses/CourseSwitcher';
+import { AchievementBanner } from '@/components/progress/AchievementBanner';
 import { Column, Row, Text } from '@/design-system';
 import { useActiveEnrollment, useUser } from '@/hooks/useAccount';
 import { useCurrentTime } from '@/hooks/useCurrentTime';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Entrance, Page } from '@/design-system';
 import { useActivitySummary } from '@/hooks/useActivitySummary';
 

@@ -8,8 +8,8 @@ import { subDays } from 'date-fns/subDays';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { StatTile } from '@/components/progress/StatTiles';
 import { Sheet, type SheetControlProps } from '@/components/Sheet';
-import { StatTile } from '@/components/StatTiles';
 import { Card, Column, IconTile, Row, Text } from '@/design-system';
 import { type ActivitySummary, getLocalDate } from '@/domain/activities';
 import { useLocalization } from '@/hooks/useLocalization';

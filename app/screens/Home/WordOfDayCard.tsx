@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 import { listWordsOfDay } from '@/api/generated';
-import { SaveCardButton } from '@/components/SaveCardButton';
-import { SectionFallback } from '@/components/SectionFallback';
 import { SpeakButton } from '@/components/speech/SpeakButton';
+import { SectionFallback } from '@/components/states/SectionFallback';
+import { ExampleText } from '@/components/vocabulary/ExampleText';
+import { SaveCardButton } from '@/components/vocabulary/SaveCardButton';
 import { createCardContent } from '@/database/cards';
 import { Card, Column, Divider, Row, Text } from '@/design-system';
 import { bindPunctuation } from '@/domain/punctuation';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
 import { useLocalization } from '@/hooks/useLocalization';
-import { ExampleText } from '@/components/ExampleText';
 
 export function WordOfDayCard({ today }: { today: string }): ReactNode {
   const { t } = useTranslation();

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Level } from '@/api/generated';
-import { CourseSwitcher } from '@/components/CourseSwitcher';
+import { CourseSwitcher } from '@/components/courses/CourseSwitcher';
 import { TitleHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Column, Page } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCourseProgress } from '@/hooks/useCourseProgress';

@@ -6,7 +6,7 @@ import { DownloadButton } from '@/components/courses/DownloadControls';
 import { getModuleFill } from '@/components/courses/ModuleTile';
 import { FeatureCard } from '@/components/FeatureCard';
 import { getPicture } from '@/components/pictures';
-import { StateView } from '@/components/StateView';
+import { StateView } from '@/components/states/StateView';
 import { Entrance } from '@/design-system';
 import { type CourseProgress, getModuleCompletion } from '@/domain/courseProgress';
 import { getDownloadStatus } from '@/domain/downloads';

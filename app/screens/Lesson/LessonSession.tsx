@@ -4,6 +4,7 @@ import type { Level, ModuleRead } from '@/api/generated';
 import { finishLesson, type LessonResult } from '@/database/lessons';
 import type { QuizScore } from '@/domain/questionQueue';
 import { useLocalMutation } from '@/hooks/useDatabase';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 import { LessonPlayer } from './LessonPlayer';
 import { LockedLesson } from './LessonStates';
@@ -11,7 +12,6 @@ import { LessonSummary } from './LessonSummary';
 import { promoteEnrollment } from './promotion';
 import { PromotionPage } from './PromotionPage';
 import type { LessonStart } from './useLessonStart';
-import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 /** One attempt at a loaded lesson: the steps, a promotion if one is earned, and the summary. */
 export function LessonSession({

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlowHeader } from '@/components/Headers';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { QueryFallback } from '@/components/QueryStates';
+import { LockedState } from '@/components/states/LockedState';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
 import type { QueryState } from '@/hooks/useCachedQuery';
 import type { Destination } from '@/navigators/types';
-import { LockedState } from '@/components/LockedState';
 
 export function LessonFallback({ query }: { query: QueryState<unknown> }): ReactNode {
   const { t } = useTranslation();

@@ -5,15 +5,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LessonRead, ModuleRead } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
-import { DailyGoalRow } from '@/components/DailyGoalRow';
-import { SummaryStats } from '@/components/StatTiles';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { DailyGoalRow } from '@/components/progress/DailyGoalRow';
+import { SummaryStats } from '@/components/progress/StatTiles';
 import type { LessonResult } from '@/database/lessons';
 import { Button, IconTile, ListGroup, ListRow, Row } from '@/design-system';
 import { findFollowingLesson } from '@/domain/courseProgress';
+import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
-import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
 
 const PREVIEW_WORD_COUNT = 3;
 

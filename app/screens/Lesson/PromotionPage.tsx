@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Level } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
 import { Button, Icon, Row, Text } from '@/design-system';
 
 interface PromotionPageProps {

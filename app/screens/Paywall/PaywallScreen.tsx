@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 import type { Plan } from '@/api/generated';
 import { ExitButton } from '@/components/Headers';
 import { MascotHero } from '@/components/MascotHero';
-import { ErrorState, LoadingState } from '@/components/QueryStates';
+import { ErrorState, LoadingState } from '@/components/states/QueryStates';
 import { Button, Card, Column, HeroPage, IconTile, Page, Row, Text } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigators/types';

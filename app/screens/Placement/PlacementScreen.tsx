@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlowHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
 
 import { PlacementHeader } from './PlacementHeader';

@@ -12,9 +12,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { FeatureCard, FeatureCardIcon } from '@/components/FeatureCard';
 import { Icon, INK, radii, Row, spacing, Text } from '@/design-system';
+import { GAME_TITLE } from '@/domain/game';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
-import { GAME_TITLE } from '@/domain/game';
 
 type WidthProps = Pick<ComponentProps<typeof FeatureCard>, 'width'>;
 

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { CourseSwitcher } from '@/components/CourseSwitcher';
+import { CourseSwitcher } from '@/components/courses/CourseSwitcher';
 import { TitleHeader } from '@/components/Headers';
 import { Entrance, IconTile, ListGroup, ListRow, Page, spacing } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
+import { useDeckSummary } from '@/hooks/useDeckSummary';
 
 import { DrillCard, ExamsCard, GameCard, QuizCard, ScenariosCard } from './PracticeCards';
-import { useDeckSummary } from '@/hooks/useDeckSummary';
 
 function CardsWithGame(): ReactNode {
   return (

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AchievementIcon } from '@/components/AchievementIcon';
+import { AchievementIcon } from '@/components/progress/AchievementIcon';
 import { Card, Column, Icon, Row, Text } from '@/design-system';
 import { groupAchievements } from '@/domain/achievements';
 import type { ActivitySummary } from '@/domain/activities';

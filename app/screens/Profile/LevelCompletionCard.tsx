@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Level } from '@/api/generated';
 import { Flag } from '@/components/Flag';
-import { SectionFallback } from '@/components/SectionFallback';
+import { SectionFallback } from '@/components/states/SectionFallback';
 import { Card, Column, ProgressRing, Row, Text } from '@/design-system';
 import { getLevelCompletion } from '@/domain/courseProgress';
 import { useActiveEnrollment } from '@/hooks/useAccount';

@@ -8,7 +8,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AchievementBanner } from '@/components/AchievementBanner';
+import { AchievementBanner } from '@/components/progress/AchievementBanner';
 import {
   Card,
   Column,

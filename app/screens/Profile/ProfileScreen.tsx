@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { PlanRow } from '@/components/PlanRow';
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Entrance, ListGroup, Page } from '@/design-system';
 import { useActivitySummary } from '@/hooks/useActivitySummary';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { StateView } from '@/components/StateView';
+import { StateView } from '@/components/states/StateView';
 import { Button } from '@/design-system';
 
 export function EmptyQuiz(): ReactNode {

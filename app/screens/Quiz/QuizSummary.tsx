@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CelebrationPage } from '@/components/CelebrationPage';
-import { DailyGoalRow } from '@/components/DailyGoalRow';
-import { StatTile, XpTile } from '@/components/StatTiles';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { DailyGoalRow } from '@/components/progress/DailyGoalRow';
+import { StatTile, XpTile } from '@/components/progress/StatTiles';
 import { Button, ListGroup, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import type { QuizScore } from '@/domain/questionQueue';

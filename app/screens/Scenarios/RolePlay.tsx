@@ -13,10 +13,10 @@ import type { MascotPose } from '@/components/Mascot';
 import { recordActivity } from '@/database/activities';
 import { Button } from '@/design-system';
 import { useAutoPlay } from '@/hooks/speech/useAutoPlay';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useLiveTranscript } from '@/hooks/speech/useLiveTranscript';
 import type { Recorder } from '@/hooks/speech/useRecorder';
 import { useLocalMutation } from '@/hooks/useDatabase';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useServices } from '@/services/context';
 
 import { GoalList, listOpenGoals } from './GoalList';

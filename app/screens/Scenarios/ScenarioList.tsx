@@ -7,9 +7,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScenarioRead } from '@/api/generated';
 import { FeatureCard, FeatureCardIcon } from '@/components/FeatureCard';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
 import { getPicture } from '@/components/pictures';
-import { QueryFallback } from '@/components/QueryStates';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { listRecords } from '@/database/records';
 import { Badge, Column, IconTile, ListGroup, ListRow, spacing, Text } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';

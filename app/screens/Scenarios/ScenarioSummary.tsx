@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Correction, ScenarioRead } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
 import { CorrectionCard } from '@/components/chat/CorrectionCard';
-import { StatTile, XpTile } from '@/components/StatTiles';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { StatTile, XpTile } from '@/components/progress/StatTiles';
 import { Button, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import { useLocalization } from '@/hooks/useLocalization';

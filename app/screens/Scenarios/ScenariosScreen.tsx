@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TitleHeader } from '@/components/Headers';
+import { LockedState } from '@/components/states/LockedState';
 import { Page } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import type { ScreenProps } from '@/navigators/types';
 
 import { ScenarioList } from './ScenarioList';
-import { LockedState } from '@/components/LockedState';
 
 export function ScenariosScreen({ navigation }: ScreenProps<'Scenarios'>): ReactNode {
   const { t } = useTranslation();

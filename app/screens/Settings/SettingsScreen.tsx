@@ -10,7 +10,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Theme } from '@/api/generated';
-import { CourseSheet } from '@/components/CourseSwitcher';
+import { CourseSheet } from '@/components/courses/CourseSwitcher';
 import { TitleHeader } from '@/components/Headers';
 import { InterfaceLanguageSheet } from '@/components/InterfaceLanguageSheet';
 import { PlanRow } from '@/components/PlanRow';

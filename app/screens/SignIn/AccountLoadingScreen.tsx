@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { StandalonePage } from '@/design-system';
 import { requestSync, useSyncStore } from '@/stores/sync';
 

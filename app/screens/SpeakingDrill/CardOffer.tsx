@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { DrillPhrase } from '@/api/generated';
-import { SaveCardButton } from '@/components/SaveCardButton';
+import { SaveCardButton } from '@/components/vocabulary/SaveCardButton';
 import { createCardContent } from '@/database/cards';
 import { Card, Column, Row, Text } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';

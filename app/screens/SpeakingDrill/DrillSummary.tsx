@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { SpeechAttemptRead, WordScore } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { StatTile, XpTile } from '@/components/progress/StatTiles';
 import { WordScores } from '@/components/speech/WordScores';
-import { StateView } from '@/components/StateView';
-import { StatTile, XpTile } from '@/components/StatTiles';
+import { StateView } from '@/components/states/StateView';
 import { Button, Card, Page, Row, Text } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import { isPassingScore, listWeakWords, stripOuterPunctuation } from '@/domain/pronunciation';

@@ -17,7 +17,7 @@ import {
   Text,
   ThemeProvider,
 } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { PhraseTranslation } from './PhraseTranslation';
 

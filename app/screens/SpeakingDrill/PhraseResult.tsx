@@ -7,7 +7,7 @@ import { ClipPlayer } from '@/components/speech/ClipPlayer';
 import { ScoreSummary } from '@/components/speech/ScoreSummary';
 import { WordScores } from '@/components/speech/WordScores';
 import { Card, Column, Divider, spacing } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { PhraseTranslation } from './PhraseTranslation';
 import { WeakestWordTip } from './WeakestWordTip';

@@ -2,9 +2,9 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FlowHeader } from '@/components/Headers';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { QueryFallback } from '@/components/QueryStates';
 import { MicrophoneDenied } from '@/components/speech/MicrophoneDenied';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 import type { ScreenProps } from '@/navigators/types';

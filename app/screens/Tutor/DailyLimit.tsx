@@ -1,7 +1,7 @@
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import { useNavigation } from '@react-navigation/native';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { minutesInHour } from 'date-fns/constants';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,8 +10,8 @@ import type { TutorUsageRead } from '@/api/generated';
 import { InputBar, MessageInput } from '@/components/chat/InputBar';
 import { Mascot } from '@/components/Mascot';
 import { Button, Card, Column, Halo, IconButton, spacing, Text } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 export function DailyLimitCard({ usage }: { usage: TutorUsageRead }): ReactNode {
   const { t } = useTranslation();

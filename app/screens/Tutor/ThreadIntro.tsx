@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Mascot } from '@/components/Mascot';
 import { Column, Halo, spacing, Text } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 /** Precedes the first message of a thread. */
 export function ThreadIntro(): ReactNode {

@@ -12,8 +12,8 @@ import {
   switchTutorTopicMutation,
 } from '@/api/generated/@tanstack/react-query.gen';
 import { getPicture } from '@/components/pictures';
-import { SectionFallback } from '@/components/SectionFallback';
 import { ConfirmSheet, Sheet, type SheetControlProps } from '@/components/Sheet';
+import { SectionFallback } from '@/components/states/SectionFallback';
 import { Button, Column, Icon, OptionCard, Row, spacing, Spinner, Text } from '@/design-system';
 import { useLocalization } from '@/hooks/useLocalization';
 import { showErrorToast } from '@/i18n/errorMessages';

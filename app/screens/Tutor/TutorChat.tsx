@@ -10,7 +10,7 @@ import { MessageList } from '@/components/chat/MessageList';
 import { fetchMessages } from '@/components/chat/messages';
 import { Suggestions } from '@/components/chat/Suggestions';
 import { useConversation } from '@/components/chat/useConversation';
-import { SectionFallback } from '@/components/SectionFallback';
+import { SectionFallback } from '@/components/states/SectionFallback';
 import { recordActivity } from '@/database/activities';
 import { Badge } from '@/design-system';
 import { useLiveTranscript } from '@/hooks/speech/useLiveTranscript';

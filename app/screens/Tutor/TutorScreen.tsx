@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 
 import { openCurrentTutorThread } from '@/api/generated';
 import { fetchMessages } from '@/components/chat/messages';
-import { OfflineShortcuts } from '@/components/OfflineShortcuts';
-import { QueryFallback } from '@/components/QueryStates';
+import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Page } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCachedQuery } from '@/hooks/useCachedQuery';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { TutorChat } from './TutorChat';
 import { TutorHeader } from './TutorHeader';

@@ -1,11 +1,11 @@
 import { keyBy, sortBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand';
 
+import { isTransientError } from '@/api/errors';
 import type { ExamAnswer } from '@/api/generated';
 import type { AnswersByNumber } from '@/domain/examQuestions';
 
 import { RETRY_DELAY_MS } from './retries';
-import { isTransientError } from '@/api/errors';
 
 /** Collects the keystrokes of this period into one request. */
 export const SEND_DELAY_MS = 1000;

@@ -15,9 +15,9 @@ import {
 import { FlowHeader } from '@/components/Headers';
 import type { MascotPose } from '@/components/Mascot';
 import { MascotHero } from '@/components/MascotHero';
+import { StatTile } from '@/components/progress/StatTiles';
 import { MicrophoneDenied } from '@/components/speech/MicrophoneDenied';
 import { SpeakButton } from '@/components/speech/SpeakButton';
-import { StatTile } from '@/components/StatTiles';
 import { Button, HeroPage, ListGroup, ListRow, Page, Row, Text } from '@/design-system';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 

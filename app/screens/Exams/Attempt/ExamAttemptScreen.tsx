@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExamSection } from '@/api/generated';
 import { ExitConfirmation } from '@/components/ExitConfirmation';
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { recordActivity } from '@/database/activities';
 import { Page } from '@/design-system';
 import { findRecordingQuestion } from '@/domain/examQuestions';

@@ -22,9 +22,10 @@ import {
 } from '@/design-system';
 import { formatDuration } from '@/domain/audio';
 import { canFinishQuestion, getStagePhase } from '@/domain/examTiming';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 import type { Recorder } from '@/hooks/speech/useRecorder';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { SpeakingTask } from './SpeakingTask';
 import { StageHeader } from './StageHeader';
@@ -33,7 +34,6 @@ import { StatusBanner } from './StatusBanner';
 import { SubmissionFailure } from './SubmissionFailure';
 import { useAnswerRecording } from './useAnswerRecording';
 import { useElapsedSeconds } from './useElapsedSeconds';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useScheduledAudio } from './useScheduledAudio';
 import { useStageSubmission } from './useStageSubmission';
 

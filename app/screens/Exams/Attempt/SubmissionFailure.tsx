@@ -2,12 +2,12 @@ import cloudOffIcon from '@iconify-icons/fluent/cloud-off-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '@/components/QueryStates';
-import { StateView } from '@/components/StateView';
+import { isTransientError } from '@/api/errors';
+import { ErrorState } from '@/components/states/QueryStates';
+import { StateView } from '@/components/states/StateView';
 import { Page } from '@/design-system';
 
 import type { StageSubmission } from './useStageSubmission';
-import { isTransientError } from '@/api/errors';
 
 interface SubmissionFailureProps {
   header: ReactNode;

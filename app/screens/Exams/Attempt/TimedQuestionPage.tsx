@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { StateView } from '@/components/StateView';
+import { StateView } from '@/components/states/StateView';
 import { Button, Page, Text } from '@/design-system';
 import { countUnanswered, listQuestions } from '@/domain/examQuestions';
 import { canFinishQuestion, getStagePhase } from '@/domain/examTiming';

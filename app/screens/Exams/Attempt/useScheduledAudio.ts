@@ -7,7 +7,6 @@ import {
   type RunningStage,
 } from '@/domain/examTiming';
 import { usePlayback } from '@/hooks/speech/usePlayback';
-
 import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 /**

@@ -2,14 +2,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { isTransientError } from '@/api/errors';
 import type { ExamAttemptRead } from '@/api/generated';
 import type { RunningStage } from '@/domain/examTiming';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { showToast } from '@/stores/toast';
 
 import { storeAttempt } from './attemptQuery';
 import { RETRY_DELAY_MS } from './retries';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
-import { isTransientError } from '@/api/errors';
 
 export interface StageSubmission {
   /** True from the first try until the next stage replaces this one. */

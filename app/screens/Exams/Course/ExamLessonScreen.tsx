@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/errors';
 import type { ExamLesson, ExamPractice } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
-import { DailyGoalRow } from '@/components/DailyGoalRow';
 import { FlowHeader } from '@/components/Headers';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { DailyGoalRow } from '@/components/progress/DailyGoalRow';
+import { SummaryStats } from '@/components/progress/StatTiles';
 import { CollapsiblePassage } from '@/components/questions/CollapsiblePassage';
 import { QuestionFlow } from '@/components/questions/QuestionFlow';
 import { ClipPlayer } from '@/components/speech/ClipPlayer';
-import { SummaryStats } from '@/components/StatTiles';
 import { StepPage } from '@/components/StepPage';
 import { Button, ListGroup } from '@/design-system';
 import type { QuizScore } from '@/domain/questionQueue';

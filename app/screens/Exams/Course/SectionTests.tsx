@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExamSection, ExamType } from '@/api/generated';
-import { SectionFallback } from '@/components/SectionFallback';
+import { SectionFallback } from '@/components/states/SectionFallback';
 import { Column, ListGroup, ListRow, spacing } from '@/design-system';
 import { useLocalization } from '@/hooks/useLocalization';
 

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExamType } from '@/api/generated';
 import { TitleHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
+import { QueryFallback } from '@/components/states/QueryStates';
 import {
   IconTile,
   ListGroup,

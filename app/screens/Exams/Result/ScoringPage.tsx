@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExamAttemptRead } from '@/api/generated';
 import { FlowHeader } from '@/components/Headers';
-import { StateView } from '@/components/StateView';
+import { StateView } from '@/components/states/StateView';
 import { Button, Page, Spinner } from '@/design-system';
 
 import { useExamFormat } from '../useExamFormat';

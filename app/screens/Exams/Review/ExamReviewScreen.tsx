@@ -7,9 +7,9 @@ import { StyleSheet } from 'react-native';
 import type { ExamPartReview } from '@/api/generated';
 import { getExamReviewOptions } from '@/api/generated/@tanstack/react-query.gen';
 import { FlowHeader } from '@/components/Headers';
-import { QueryFallback } from '@/components/QueryStates';
 import { CollapsiblePassage } from '@/components/questions/CollapsiblePassage';
 import { ClipPlayer } from '@/components/speech/ClipPlayer';
+import { QueryFallback } from '@/components/states/QueryStates';
 import { Column, Icon, OptionCard, Page, Row, spacing, Text } from '@/design-system';
 import type { ScreenProps } from '@/navigators/types';
 

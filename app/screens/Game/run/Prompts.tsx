@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import type { GameStateMessage, GuardianQuestionRead } from '@/api/generated';
 import { Card, Column, Entrance, Icon, Row, spacing, Text } from '@/design-system';
-import { useIsShortWindow } from '@/hooks/speech/useIsShortWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import type { Run } from './useGameRun';
 

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GameRunResult } from '@/api/generated';
-import { CelebrationPage } from '@/components/CelebrationPage';
-import { SummaryStats } from '@/components/StatTiles';
+import { CelebrationPage } from '@/components/progress/CelebrationPage';
+import { SummaryStats } from '@/components/progress/StatTiles';
 import { Button, IconButton, Row } from '@/design-system';
 import { BASE_XP } from '@/domain/activities';
 import { formatRunTime, getOwnRank } from '@/domain/game';

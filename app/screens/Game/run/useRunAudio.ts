@@ -2,9 +2,9 @@ import { useEffect, useState } from 'react';
 
 import { usePlayback } from '@/hooks/speech/usePlayback';
 import { type Recorder, useRecorder } from '@/hooks/speech/useRecorder';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 import type { Run } from './useGameRun';
-import { useIsAppActive } from '@/hooks/useIsAppActive';
 
 export interface RunAudio {
   recorder: Recorder;

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { ExampleSentence, TargetLanguage } from '@/api/generated';
 import { SpeakButton } from '@/components/speech/SpeakButton';
+import { ExampleText } from '@/components/vocabulary/ExampleText';
 import { Row, type TextProps } from '@/design-system';
 import { stripEmphasis } from '@/domain/emphasis';
 import { useLocalization } from '@/hooks/useLocalization';
-import { ExampleText } from '@/components/ExampleText';
 
 interface ExampleRowProps extends Pick<TextProps, 'weight'> {
   example: ExampleSentence;

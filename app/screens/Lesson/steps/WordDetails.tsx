@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TargetLanguage, VocabularyEntry } from '@/api/generated';
-import { PartOfSpeechLabel } from '@/components/PartOfSpeechLabel';
 import { getPicture } from '@/components/pictures';
 import { SpeakButton } from '@/components/speech/SpeakButton';
+import { PartOfSpeechLabel } from '@/components/vocabulary/PartOfSpeechLabel';
 import { Card, Column, Divider, type Fill, IconTile, Row, Text } from '@/design-system';
 import { stripOuterPunctuation } from '@/domain/pronunciation';
 import { getHeadword } from '@/domain/taughtWords';

@@ -18,7 +18,7 @@ import {
 import { useLocalMutation } from '@/hooks/useDatabase';
 import { useServices } from '@/services/context';
 
-import { Mascot } from './Mascot';
+import { Mascot } from '../Mascot';
 
 /** Celebrates new achievements when its screen gains focus, which is never during an activity. */
 export function AchievementBanner(): ReactNode {

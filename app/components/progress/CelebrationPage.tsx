@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column, Entrance, Halo, HeroPage, spacing, Text } from '@/design-system';
 
 import { Confetti } from './Confetti';
-import { Mascot } from './Mascot';
+import { Mascot } from '../Mascot';
 
 /** The usual height of the titles, the panel and the footer. The mascot gets the rest. */
 const CONTENT_HEIGHT = 590;

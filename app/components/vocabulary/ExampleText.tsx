@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Column, type TextProps } from '@/design-system';
 
-import { EmphasizedText } from './EmphasizedText';
+import { EmphasizedText } from '../EmphasizedText';
 
 interface ExampleTextProps extends Pick<TextProps, 'variant' | 'weight'> {
   text: string;

@@ -19,8 +19,8 @@ import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useAccountStore } from '@/stores/account';
 import { switchCourse } from '@/sync/account';
 
-import { Flag } from './Flag';
-import { Sheet, type SheetControlProps } from './Sheet';
+import { Flag } from '../Flag';
+import { Sheet, type SheetControlProps } from '../Sheet';
 
 export function CourseSheet({ isOpen, onClose }: SheetControlProps): ReactNode {
   const { t } = useTranslation();

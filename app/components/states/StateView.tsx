@@ -15,8 +15,8 @@ import {
   useTheme,
 } from '@/design-system';
 
-import { EmphasizedText } from './EmphasizedText';
-import { Mascot, type MascotPose } from './Mascot';
+import { EmphasizedText } from '../EmphasizedText';
+import { Mascot, type MascotPose } from '../Mascot';
 
 interface StateViewProps {
   pose: MascotPose;
