@@ -17,8 +17,7 @@ from myna.placement.schemas import (
     PlacementStep,
 )
 from myna.resources import Resources
-from myna.speech.schemas import SpeechClipRead
-from myna.speech.synthesis.clips import CLIP_URL_LIFETIME, SpokenLine, get_or_create_clip
+from myna.speech.synthesis.clips import SpokenLine, create_clip_read, get_or_create_clip
 
 
 async def create_attempt_read(
@@ -49,11 +48,7 @@ async def _create_question_read(
     clip_read = None
     if question.audio_text:
         clip = await get_or_create_clip(resources, [SpokenLine(question.audio_text)], target_lang)
-        clip_read = SpeechClipRead(
-            audio_url=resources.media_storage.create_signed_url(clip.path, CLIP_URL_LIFETIME),
-            duration_seconds=clip.duration_seconds,
-            levels=clip.levels,
-        )
+        clip_read = create_clip_read(resources, clip)
     return PlacementQuestionRead(
         item_id=question.id,
         skill=PlacementSkill(question.skill),

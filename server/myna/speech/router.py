@@ -18,7 +18,7 @@ from myna.speech.schemas import (
 )
 from myna.speech.service import SpeechServiceDep
 from myna.speech.streaming.connection import SpeechConnection
-from myna.speech.synthesis.clips import CLIP_URL_LIFETIME, SpokenLine, get_or_create_clip
+from myna.speech.synthesis.clips import SpokenLine, create_clip_read, get_or_create_clip
 from myna.speech.word_help import create_word_help
 
 router = APIRouter(prefix="/speech", tags=["speech"])
@@ -44,12 +44,8 @@ async def create_speech_clip(
 ) -> SpeechClipRead:
     await resources.rate_limiter.count_request(SYNTHESIS_RATE_LIMIT, user.id)
     lines = [SpokenLine(body.text, body.voice)]
-    clip = await get_or_create_clip(resources, lines, body.target_lang, body.speed)
-    return SpeechClipRead(
-        audio_url=resources.media_storage.create_signed_url(clip.path, CLIP_URL_LIFETIME),
-        duration_seconds=clip.duration_seconds,
-        levels=clip.levels,
-    )
+    clip = await get_or_create_clip(resources, lines, body.target_lang, body.speed, user.id)
+    return create_clip_read(resources, clip)
 
 
 # POST keeps the word out of URLs, which proxies log.

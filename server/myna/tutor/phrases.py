@@ -4,7 +4,7 @@ import asyncio
 
 from myna.languages import InterfaceLanguage, TargetLanguage
 from myna.resources import Resources
-from myna.speech.synthesis.clips import CLIP_URL_LIFETIME, SpokenLine, get_or_create_clip
+from myna.speech.synthesis.clips import SpokenLine, create_clip_read, get_or_create_clip
 from myna.tutor.interface import translate_line
 from myna.tutor.library import TutorLibrary
 from myna.tutor.reference.phrase_index import PhraseEntry
@@ -36,5 +36,5 @@ async def _create_phrase_read(
         text=entry.text,
         meaning=entry.meaning[interface],
         example=translate_line(entry.example, target, interface),
-        audio_url=resources.media_storage.create_signed_url(clip.path, CLIP_URL_LIFETIME),
+        audio_url=create_clip_read(resources, clip).audio_url,
     )

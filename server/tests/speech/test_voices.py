@@ -64,6 +64,22 @@ async def test_cached_clip_needs_no_synthesis(learner, request):
     assert (await post_clip(learner, "Buenas tardes")).status_code == 200
 
 
+async def test_shared_clip_needs_no_synthesis(learner, resources, request):
+    await get_or_create_clip(resources, [SpokenLine("Buenas noches")], TargetLanguage.ES)
+    request.getfixturevalue("saturated_pool")
+
+    assert (await post_clip(learner, "Buenas noches")).status_code == 200
+
+
+async def test_clip_of_own_text_is_deleted_with_the_account(learner, anonymous_client, run_jobs):
+    audio_url = (await post_clip(learner, "Vivo en la calle Mayor, 3.")).json()["audioUrl"]
+
+    await learner.client.delete("/me")
+    await run_jobs()
+
+    assert (await anonymous_client.get(audio_url)).status_code == 404
+
+
 @pytest.mark.parametrize("text", ["?!", "привет", " "])
 async def test_unspeakable_text_is_rejected(learner, text):
     response = await post_clip(learner, text)

@@ -18,6 +18,7 @@ from myna.resources import Resources
 from myna.speech.audio.codecs import MP3_BIT_RATE, encode_mp3
 from myna.speech.audio.levels import compute_waveform_levels
 from myna.speech.audio.pcm import create_silence, get_duration_seconds, join_samples
+from myna.speech.schemas import SpeechClipRead
 from myna.speech.synthesis.voices import Speed, select_engine, synthesize_speech
 
 CLIPS_PREFIX = "clips"
@@ -69,13 +70,15 @@ async def get_or_create_clip(
 ) -> Clip:
     """Return one clip of all `lines`.
 
-    For a user's private text, pass `owner_id`, so that the clip is deleted with their recordings.
+    For text that may be private, pass `owner_id`: a new clip is deleted with their recordings.
     """
     storage = resources.media_storage
-    prefix = get_recording_prefix(owner_id) if owner_id else CLIPS_PREFIX
-    stem = f"{prefix}/{_hash_content(lines, language, speed)}"
-    if metadata := await storage.read_file(f"{stem}.json"):
-        return Clip.model_validate_json(metadata)
+    content_hash = _hash_content(lines, language, speed)
+    prefixes = [CLIPS_PREFIX, get_recording_prefix(owner_id)] if owner_id else [CLIPS_PREFIX]
+    for prefix in prefixes:
+        if metadata := await storage.read_file(f"{prefix}/{content_hash}.json"):
+            return Clip.model_validate_json(metadata)
+    stem = f"{prefixes[-1]}/{content_hash}"
     clip, mp3 = await resources.speech_pool.run_task(
         _render_clip, f"{stem}.mp3", lines, language, speed
     )
@@ -84,3 +87,11 @@ async def get_or_create_clip(
         await storage.write_file(clip.path, mp3)
         await storage.write_file(f"{stem}.json", clip.model_dump_json().encode())
     return clip
+
+
+def create_clip_read(resources: Resources, clip: Clip) -> SpeechClipRead:
+    return SpeechClipRead(
+        audio_url=resources.media_storage.create_signed_url(clip.path, CLIP_URL_LIFETIME),
+        duration_seconds=clip.duration_seconds,
+        levels=clip.levels,
+    )
