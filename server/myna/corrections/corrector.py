@@ -1,15 +1,19 @@
 """Corrects a learner's spelling and grammar without a language model."""
 
 import re
+from functools import cache
 from itertools import pairwise
+from pathlib import Path
 from threading import Lock
 
 from myna.content.corrections import (
     ACCENT_REASON_ID,
     SPELLING_REASON_ID,
     CorrectionContent,
+    load_corrections,
     split_words,
 )
+from myna.content.reader import load_valid_content
 from myna.corrections.dictionary import Dictionary
 from myna.corrections.edits import (
     CorrectionResult,
@@ -59,6 +63,11 @@ class Corrector:
             if language not in self._correctors:
                 self._correctors[language] = _SentenceCorrector(self._content, language)
             return self._correctors[language]
+
+
+@cache
+def get_corrector(content_directory: Path) -> Corrector:
+    return Corrector(load_valid_content(content_directory, load_corrections))
 
 
 class _SentenceCorrector:

@@ -9,6 +9,7 @@ from uuid import UUID
 from sqlmodel import col, select
 
 from myna.clock import get_current_time
+from myna.corrections.corrector import get_corrector
 from myna.database import run_after_commit
 from myna.exams.catalog import get_exam_content
 from myna.exams.feedback import add_essay_feedback
@@ -26,7 +27,6 @@ from myna.exams.scoring.results import assess_stage, build_result
 from myna.jobs import JobContext, get_job_resources
 from myna.language_model import get_language_model
 from myna.resources import Resources
-from myna.tutor.library import get_corrector
 from myna.users.models import User
 
 DUE_ATTEMPT_BATCH_SIZE = 100

@@ -9,30 +9,22 @@ from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.auth.sessions import open_account_transaction
 from myna.content.game import QUESTIONS_PER_RUN, get_game_levels
-from myna.enrollments.models import Enrollment
+from myna.enrollments.service import get_learner_level
 from myna.game.models import GameRun
 from myna.game.player import Player, PromptOutcome
 from myna.game.schemas import GameLevelRead, GameRunResult, StarGoal
 from myna.game.state import Game
-from myna.languages import Level, TargetLanguage
+from myna.languages import TargetLanguage
 from myna.resources import Resources
 
 TARGET_WALL_COUNT = 8
-
-
-async def _get_english_level(session: AsyncSession, user_id: UUID) -> Level:
-    query = select(Enrollment).where(
-        Enrollment.user_id == user_id, Enrollment.target_lang == TargetLanguage.EN
-    )
-    enrollment = (await session.exec(query)).first()
-    return enrollment.level if enrollment else Level.A1
 
 
 async def list_levels(
     session: AsyncSession, content_directory: Path, user_id: UUID
 ) -> list[GameLevelRead]:
     """A level is open up to the user's CEFR level, and after a star on the previous level."""
-    english_level = await _get_english_level(session, user_id)
+    english_level = await get_learner_level(session, user_id, TargetLanguage.EN)
     query = (
         select(GameRun.level, func.max(GameRun.star_count), func.min(GameRun.duration_ms))
         .where(GameRun.user_id == user_id, GameRun.star_count > 0)

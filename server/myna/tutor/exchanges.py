@@ -9,7 +9,7 @@ from typing import Annotated
 from uuid import UUID, uuid5
 
 from fastapi import Depends
-from sqlmodel import col, select
+from sqlmodel import col, func, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.dependencies import ResourcesDep
@@ -28,6 +28,8 @@ from myna.users.service import lock_user
 
 MAX_HISTORY_MESSAGE_COUNT = 11
 MAX_HARD_WORD_COUNT = 5
+# A card can hold a whole corrected message, which would fill the context of a language model.
+MAX_HARD_WORD_LENGTH = 40
 
 
 class ExchangeService:
@@ -110,7 +112,10 @@ async def _list_hard_words(
     session: AsyncSession, user: User, language: TargetLanguage
 ) -> Sequence[str]:
     query = select(Card.word).where(
-        Card.user_id == user.id, Card.target_lang == language, Card.lapses > 0
+        Card.user_id == user.id,
+        Card.target_lang == language,
+        Card.lapses > 0,
+        func.length(Card.word) <= MAX_HARD_WORD_LENGTH,
     )
     query = query.order_by(col(Card.lapses).desc()).limit(MAX_HARD_WORD_COUNT)
     return (await session.exec(query)).all()

@@ -9,11 +9,10 @@ from fastapi import Depends
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from myna.content.corrections import load_corrections
 from myna.content.dialogues import ScenarioFile, TopicFile
 from myna.content.reader import load_valid_content
 from myna.content.tutor import load_tutor_content
-from myna.corrections.corrector import Corrector
+from myna.corrections.corrector import get_corrector
 from myna.courses.models import Module
 from myna.courses.service import list_lessons
 from myna.dependencies import ResourcesDep
@@ -59,11 +58,6 @@ class TutorLibrary:
             self._references[language] = reference
             self._content_hashes[language] = content_hashes
         return self._references[language]
-
-
-@cache
-def get_corrector(content_directory: Path) -> Corrector:
-    return Corrector(load_valid_content(content_directory, load_corrections))
 
 
 load_tutor_library = cache(TutorLibrary)

@@ -2,7 +2,7 @@ import pytest
 
 from myna.content.corrections import load_corrections
 from myna.content.reader import ContentReader
-from myna.corrections.corrector import Corrector
+from myna.corrections.corrector import get_corrector
 from myna.languages import TargetLanguage
 from myna.settings import DEFAULT_CONTENT_DIRECTORY
 
@@ -22,7 +22,7 @@ def pytest_generate_tests(metafunc):
 
 @pytest.fixture(scope="session")
 def correct_text():
-    corrector = Corrector(CORRECTION_CONTENT)
+    corrector = get_corrector(DEFAULT_CONTENT_DIRECTORY)
 
     def correct_text(language, text, is_spoken=False):
         return corrector.correct_text(text, TargetLanguage(language), is_spoken)

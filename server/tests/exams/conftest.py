@@ -6,10 +6,10 @@ import pytest
 import time_machine
 
 from dev.exam_routes import get_key_values
+from myna.corrections.corrector import get_corrector
 from myna.exams.models import MockStage
 from myna.resources import Resources
 from myna.settings import DEFAULT_CONTENT_DIRECTORY
-from myna.tutor.library import get_corrector
 
 
 @dataclass

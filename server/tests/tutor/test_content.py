@@ -3,10 +3,10 @@
 import pytest
 
 from myna.content.dialogues import PLACEHOLDER_PATTERN
+from myna.corrections.corrector import get_corrector
 from myna.corrections.spelling import strip_accents
 from myna.languages import Goal, TargetLanguage
 from myna.settings import DEFAULT_CONTENT_DIRECTORY
-from myna.tutor.library import get_corrector
 from tests.tutor.dialogue import convert_to_transcript
 
 UNRELATED_SENTENCES = {

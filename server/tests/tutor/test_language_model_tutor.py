@@ -4,6 +4,7 @@ import json
 import pytest
 from structlog.testing import capture_logs
 
+from dev.sync_records import build_card
 from myna.language_model import LanguageModel
 from myna.tutor.language_model_tutor import LanguageModelTutor
 from tests.language_model_server import serve_language_model
@@ -43,15 +44,30 @@ def create_reply(server, library, start_dialogue):
     return create_reply
 
 
-async def test_api_uses_the_configured_model(learner, thread_id, settings, server, monkeypatch):
+@pytest.fixture
+def configured_model(settings, server, monkeypatch):
     monkeypatch.setattr(settings, "language_model_url", server.url)
     monkeypatch.setattr(settings, "language_model_name", "test-model")
 
+
+@pytest.mark.usefixtures("configured_model")
+async def test_api_uses_the_configured_model(learner, thread_id, server):
     reply = (await post_message(learner, thread_id)).json()
 
     roles = [message["role"] for message in server.requests[0]["messages"]]
     assert (reply["text"], reply["translation"]) == ("¡Qué bien!", "How nice!")
     assert roles == ["system", "user", "assistant", "user"]
+
+
+@pytest.mark.usefixtures("configured_model")
+async def test_saved_sentence_is_not_a_hard_word(learner, thread_id, server):
+    words = ["la fresa", "Ayer fui al mercado con mi hermana y compramos fruta."]
+    cards = [build_card(id=f"es:{word}", word=word, lapses=1) for word in words]
+    await learner.client.post("/sync", json={"cursor": 0, "records": cards})
+
+    await post_message(learner, thread_id)
+
+    assert server.requests[0]["messages"][1]["content"].strip().endswith(": la fresa")
 
 
 @pytest.mark.parametrize("expected", ["European Spanish", "8 words", "travel", "order-drink"])

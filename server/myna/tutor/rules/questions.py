@@ -1,8 +1,17 @@
 """Chooses the next question. No question is chosen twice in a thread."""
 
 from myna.content.dialogues import LevelRange, TopicFile, TutorQuestion, list_placeholders
+from myna.languages import Level
 from myna.tutor.rules.reply_builder import ReplyBuilder
 
+RANGES_BY_LEVEL = {
+    Level.A1: LevelRange.BEGINNER,
+    Level.A2: LevelRange.BEGINNER,
+    Level.B1: LevelRange.INTERMEDIATE,
+    Level.B2: LevelRange.INTERMEDIATE,
+    Level.C1: LevelRange.ADVANCED,
+    Level.C2: LevelRange.ADVANCED,
+}
 # The ranges whose questions suit a learner, in the order in which they are used up.
 SUITABLE_RANGES = {
     LevelRange.BEGINNER: [LevelRange.BEGINNER, LevelRange.INTERMEDIATE],
@@ -96,7 +105,7 @@ def _get_current_topic(reply: ReplyBuilder) -> TopicFile | None:
 
 
 def _list_suitable_ranges(reply: ReplyBuilder) -> list[LevelRange]:
-    return next(ranges for key, ranges in SUITABLE_RANGES.items() if reply.context.level in key)
+    return SUITABLE_RANGES[RANGES_BY_LEVEL[reply.context.level]]
 
 
 def _get_active_range(reply: ReplyBuilder) -> LevelRange:
