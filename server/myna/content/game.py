@@ -24,7 +24,7 @@ class GuardianQuestion(ContentModel):
         return [self.answer, *self.distractors]
 
     @model_validator(mode="after")
-    def check_options(self) -> Self:
+    def validate_options(self) -> Self:
         require_unique(self.options, "options")
         return self
 
@@ -38,7 +38,7 @@ class GameLevelContent(ContentModel):
     questions: list[GuardianQuestion] = Field(min_length=2 * QUESTIONS_PER_RUN)
 
     @model_validator(mode="after")
-    def check_walls(self) -> Self:
+    def validate_walls(self) -> Self:
         require_unique(self.walls, "walls")
         return self
 

@@ -54,7 +54,10 @@ def load_tutor_content(reader: ContentReader) -> TutorContent:
     scenarios = loader.read_directory("scenarios", ScenarioFile)
     subject_files = loader.read_directory("subjects", SubjectsFile)
     follow_ups = loader.read_required_file("steering/follow-ups.json", FollowUpsFile).root
-    question_groups = [follow_ups, *(g for topic in topics for g in topic.questions.values())]
+    question_groups = [
+        follow_ups,
+        *(group for topic in topics for group in topic.questions.values()),
+    ]
     content = TutorContent(
         phrasebook=load_phrasebook(reader),
         languages={

@@ -31,7 +31,7 @@ _TOEFL_MIN_TOTALS = [114, 107, 95, 86, 72, 58, 44, 34, 24, 12, 0]
 _TOEFL_MAX_TOTALS = [120, 113, 106, 94, 85, 71, 57, 43, 33, 23, 11]
 
 
-def _look_up(score: float, minimums: Sequence[float], values: Sequence[ValueT]) -> ValueT:
+def _get_table_value(score: float, minimums: Sequence[float], values: Sequence[ValueT]) -> ValueT:
     return next(value for minimum, value in zip(minimums, values, strict=True) if score >= minimum)
 
 
@@ -45,13 +45,13 @@ def compute_total(bands: Sequence[float]) -> float:
 
 
 def convert_ielts_raw_score(section: ExamSection, raw_score: float) -> float:
-    return _look_up(raw_score, _IELTS_MIN_RAW_SCORES[section], _IELTS_BANDS)
+    return _get_table_value(raw_score, _IELTS_MIN_RAW_SCORES[section], _IELTS_BANDS)
 
 
 def convert_toefl_raw_score(route: ExamRoute, raw_score: float) -> float:
     if route is ExamRoute.LOWER:
-        return _look_up(raw_score, _TOEFL_LOWER_MIN_RAW_SCORES, _TOEFL_LOWER_BANDS)
-    return _look_up(raw_score, _TOEFL_MIN_RAW_SCORES, _TOEFL_BANDS)
+        return _get_table_value(raw_score, _TOEFL_LOWER_MIN_RAW_SCORES, _TOEFL_LOWER_BANDS)
+    return _get_table_value(raw_score, _TOEFL_MIN_RAW_SCORES, _TOEFL_BANDS)
 
 
 def convert_toefl_task_points(raw_score: float, max_raw_score: int) -> float:
@@ -73,5 +73,7 @@ def get_comparable_total(toefl_band: float) -> int:
 
 def get_level(exam_type: ExamType, band: float) -> Level | None:
     if exam_type is ExamType.IELTS:
-        return _look_up(band, [8.5, 7, 5.5, 4, 0], [Level.C2, Level.C1, Level.B2, Level.B1, None])
-    return _look_up(band, [6, 5, 4, 3, 2, 1], sorted(Level, reverse=True))
+        return _get_table_value(
+            band, [8.5, 7, 5.5, 4, 0], [Level.C2, Level.C1, Level.B2, Level.B1, None]
+        )
+    return _get_table_value(band, [6, 5, 4, 3, 2, 1], sorted(Level, reverse=True))
