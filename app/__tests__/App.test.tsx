@@ -28,7 +28,8 @@ function createDevice(token = buildToken()) {
   services.keychain.setItem('session', JSON.stringify({ state: { token }, version: 0 }));
   services.keyValueStorage.setItem('account', JSON.stringify({ state: account, version: 0 }));
   apiMock.onPost('/sync').reply(200, { cursor: 0, records: [], hasMore: false });
-  apiMock.onAny('/me').reply(200, account.user);
+  apiMock.onGet('/me').reply(200, account.user);
+  apiMock.onPatch('/me').reply(200, account.user);
   apiMock.onGet('/enrollments').reply(200, account.enrollments);
   apiMock.onGet('/entitlement').reply(200, account.entitlement);
 

@@ -32,7 +32,7 @@ export function MascotHero({ pose, headwear, children }: MascotHeroProps): React
       >
         <Mascot pose={pose} size={size} />
         {headwear && (
-          <Column style={styles.headwear}>
+          <Column style={{ position: 'absolute', top: -size * 0.11, left: size * 0.35 }}>
             <Icon icon={headwear} size={size * 0.34} />
           </Column>
         )}
@@ -42,6 +42,5 @@ export function MascotHero({ pose, headwear, children }: MascotHeroProps): React
 }
 
 const styles = StyleSheet.create({
-  headwear: { position: 'absolute', top: '-11%', left: '35%' },
   text: { zIndex: 1, paddingLeft: spacing.lg, paddingBottom: spacing.xl },
 });
