@@ -78,6 +78,8 @@ async def test_generated_requests_get_only_documented_responses(
         *(f"--exclude-operation-id={operation_id}" for operation_id in excluded_ids),
         "--suppress-health-check=all",
         "--no-shrink",
+        # The first request for a pack renders it.
+        "--request-timeout=60",
         *os.environ.get("SCHEMATHESIS_OPTIONS", QUICK_OPTIONS).split(),
         cwd=tmp_path,
         env=os.environ | {"SCHEMATHESIS_HOOKS": str(hooks_file)},
