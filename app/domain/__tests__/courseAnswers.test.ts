@@ -9,7 +9,11 @@ const QUESTION_COUNT_PER_LESSON = 9;
 /** Builds `sentence` from the tiles that the app shows for `answer`. A missing tile is left out. */
 function arrangeTiles(answer: string, sentence: string): Answer {
   const tiles = listWordTiles(answer);
-  const words = listWordTiles(sentence).flatMap((word) => {
+  // An inversion such as "avons-nous" is built from two tiles.
+  const sentenceWords = listWordTiles(sentence).flatMap((word) =>
+    answer.toLowerCase().includes(word.toLowerCase()) ? word : word.split('-'),
+  );
+  const words = sentenceWords.flatMap((word) => {
     const index = tiles.findIndex((tile) => tile.toLowerCase() === word.toLowerCase());
     return index === -1 ? [] : tiles.splice(index, 1);
   });
