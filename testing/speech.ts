@@ -56,10 +56,14 @@ export function mockSpeechClips(): void {
 }
 
 /** Feeds the capture that is open. */
-export async function emitSamples({ microphone }: Services, seconds = 1): Promise<void> {
+export async function emitSamples(
+  { microphone }: Services,
+  seconds = 1,
+  amplitude = 1000,
+): Promise<void> {
   const [onChunk, signal] = jest.mocked(microphone.captureAudio).mock.lastCall ?? [];
   if (!onChunk || signal?.aborted) throw new Error('emitSamples requires an open capture');
-  await act(async () => onChunk(new Int16Array(seconds * SAMPLE_RATE).fill(1000)));
+  await act(async () => onChunk(new Int16Array(seconds * SAMPLE_RATE).fill(amplitude)));
 }
 
 export async function pressRecordButton(label: Label = RECORD_BUTTON_LABEL): Promise<void> {

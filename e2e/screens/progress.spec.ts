@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 
 import { createEnrollment, exchangeRecords, listModules } from '@/api/generated';
 import { getLocalDate } from '@/domain/activities';

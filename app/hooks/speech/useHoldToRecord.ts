@@ -5,6 +5,7 @@ import type { ViewProps } from 'react-native';
 
 import { useServices } from '@/services/context';
 
+import { isMeterSilent } from './levelMeter';
 import { useMicrophonePermission } from './useMicrophonePermission';
 import type { Recorder } from './useRecorder';
 
@@ -67,7 +68,11 @@ export function useHoldToRecord(options: HoldToRecordOptions): ViewProps {
       // On Android, true keeps an enclosing scroll view from taking the touch.
       return true;
     },
-    onResponderRelease: () => scheduleStop(),
+    onResponderRelease() {
+      scheduleStop();
+      // After a silence no syllable is left to wait for.
+      if (isMeterSilent(recorder.meter)) scheduleStop.flush();
+    },
     onResponderTerminate: stopRecording,
   };
 }

@@ -166,6 +166,14 @@ describe('recording', () => {
     await waitFor(() => expect(onFinish.mock.lastCall[0]).toHaveLength(17_600));
   });
 
+  it('finishes at once when released after a silence', async () => {
+    await emitSamples(await startRecording(), 1, 0);
+
+    fireEvent(screen.getByLabelText('Hold to speak'), 'responderRelease');
+
+    expect(onFinish.mock.lastCall[0]).toHaveLength(16_000);
+  });
+
   it('finishes at exactly maxDurationSeconds', async () => {
     await emitSamples(await startRecording(), 4);
 
