@@ -4,6 +4,8 @@ import dataclasses
 import re
 
 from myna.tutor.interface import TutorRequest
+from myna.tutor.models import ChatMessage
+from myna.tutor.schemas import ChatRole
 
 
 class Dialogue:
@@ -23,7 +25,10 @@ class Dialogue:
 
     def create_request(self, text, is_spoken=False):
         context = dataclasses.replace(self._context, state=self.state)
-        return TutorRequest(context, text, is_spoken, self._reference)
+        last_message = ChatMessage(
+            role=ChatRole.TUTOR, text=self.reply.text, translation=self.reply.translation
+        )
+        return TutorRequest(context, text, is_spoken, self._reference, [last_message])
 
     def send_message(self, text, is_spoken=False):
         self.reply = self._tutor.compute_reply(self.create_request(text, is_spoken))

@@ -13,6 +13,11 @@ import pytest
         ("en", "hobby", "I like origami", "Ah, origami!"),
         ("en", "hobby", "I hate tennis", "Ah, tennis: not your thing"),
         ("en", "have-pet", "My dog died last week", "very sorry"),
+        ("en", "job-liking", "It can be stressful but I find it rewarding", "worth a lot"),
+        ("en", "job-liking", "It is interesting but very stressful", "sounds tiring"),
+        ("en", "book-or-film", "I prefer documentaries to action films", "Documentaries show"),
+        ("en", "play-instrument", "I used to play the piano", "in the past"),
+        ("es", "why-learning", "yo tengo dos hermanos", "hermanos"),
         ("de", "like-cooking", "ich koche nicht gern", "Essen ist sowieso"),
         ("fr", "have-siblings", "je nai pas de soeur", "tous les jouets"),
         ("es", "coffee-or-tea", "no prefiero el te", "Una taza de té"),
@@ -28,6 +33,7 @@ def test_reaction_fits_the_answer(start_dialogue, language, question_id, text, e
         ("your-name", "my name is marta and i live in new york", ["Marta", "New York"]),
         ("your-name", "Oluwaseun", ["Oluwaseun"]),
         ("your-name", "I'm tired", []),
+        ("your-name", "Oui", []),
         ("where-you-live", "i live in a big apartment", []),
         ("where-you-live", "I don't live in Paris", []),
         ("favorite-food", "I don't like fish, I love sushi", ["sushi"]),
@@ -37,6 +43,41 @@ def test_details_are_captured(start_dialogue, question_id, text, expected):
     details = start_dialogue("en", question_id).send_message(text).state.details
 
     assert [value["en"] for value in details.values()] == expected
+
+
+@pytest.mark.parametrize(
+    ("language", "interface", "text"),
+    [
+        ("en", "de", "What does that mean?"),
+        ("es", "en", "what does it mean"),
+        ("de", "en", "Was bedeutet das?"),
+        ("en", "de", "was heißt das auf deutsch"),
+        ("es", "en", "¿Qué significa eso?"),
+        ("en", "es", "que quiere decir"),
+        ("fr", "en", "Qu'est-ce que ça veut dire ?"),
+        ("en", "fr", "ça veut dire quoi"),
+        ("it", "en", "Cosa significa?"),
+        ("en", "it", "che vuol dire questo"),
+        ("pt", "en", "O que isso quer dizer?"),
+        ("en", "pt", "o que significa isso"),
+        ("es", "pt", "o que significa isso"),
+        ("pt", "es", "¿Qué significa eso?"),
+        ("en", "ru", "Что это значит?"),
+    ],
+)
+def test_meaning_request_without_a_term_translates_the_last_message(
+    start_dialogue, language, interface, text
+):
+    dialogue = start_dialogue(language, interface=interface)
+    expected = dialogue.reply.translation
+
+    assert dialogue.send_message(text).note == expected
+
+
+def test_meaning_request_without_a_translation_simplifies_the_question(start_dialogue):
+    reply = start_dialogue(level="C1").send_message("What does that mean?")
+
+    assert "easier question" in reply.text
 
 
 def test_city_is_reused_later(start_dialogue):

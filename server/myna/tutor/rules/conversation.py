@@ -5,9 +5,9 @@ from myna.tutor.rules.learner_questions import answer_question, split_question
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.questions import (
     ask_next_question,
-    ask_simpler_question,
     open_next_topic,
     open_topic,
+    simplify_question,
 )
 from myna.tutor.rules.reactions import react_to_answer
 from myna.tutor.rules.reply_builder import ReplyBuilder
@@ -86,9 +86,7 @@ def _follow_request(reply: ReplyBuilder, message: Message) -> bool:
         reply.add_variant(lines.repeat)
         reply.add_line(question.text)
     elif question and message.is_request(intents.simplify):
-        if not ask_simpler_question(reply):
-            reply.add_variant(lines.example_answer, question.suggestions[0])
-            reply.add_question_translation()
+        simplify_question(reply, question)
     elif message.is_request(intents.skip):
         reply.add_variant(lines.skip)
         ask_next_question(reply)

@@ -53,7 +53,7 @@ def find_proper_noun(
     answered = message.find_keyword_slot(intents.name_answer if is_name else intents.city_answer)
     slots = [stated]
     if is_expected:
-        places = [] if is_name else _find_places(reply, message)
+        places = [] if is_name else message.find_subject(PLACE_SUBJECT_ID)
         slots += [answered, *places, _find_bare_answer(reply, message)]
     elif is_name and message.find_keywords(intents.greeting):
         slots.append(answered)
@@ -67,15 +67,17 @@ def find_proper_noun(
     return None
 
 
-def _find_places(reply: ReplyBuilder, message: Message) -> list[Span]:
-    return message.find_mentions(reply.content.subjects[PLACE_SUBJECT_ID])
-
-
 def _find_bare_answer(reply: ReplyBuilder, message: Message) -> Span | None:
     """Return the start of an answer such as "Anna" or "Leeds, and you?"."""
     indexes = sorted(message.word_indexes - message.function_word_indexes)
     if message.word_count > MAX_BARE_ANSWER_WORD_COUNT or indexes not in ([1], [1, 2]):
         return None
+    intents = reply.content.intents
+    # The keywords of every language apply, since a beginner may answer "yes" in their own.
+    for intent in [intents.yes, intents.no, intents.thanks, intents.greeting]:
+        spans = message.find_spans(", ".join(intent.values()))
+        if indexes[0] in collect_indexes(spans):
+            return None
     is_capitalized = message.get_original_text(Span(1, 2)).istitle()
     is_listed = message.get_word(1) in load_word_zipfs(reply.context.target_language)
     return Span(1, indexes[-1] + 1) if is_capitalized or is_listed else None
@@ -87,7 +89,7 @@ def _trim_slot(
     """Return the leading words of `slot` that can be a proper noun."""
     if message.is_negated(slot):
         return None
-    for place in _find_places(reply, message):
+    for place in message.find_subject(PLACE_SUBJECT_ID):
         if detail == Detail.CITY and place.start == slot.start:
             return place
     common_indexes = message.function_word_indexes | collect_indexes(message.negations)

@@ -6,7 +6,9 @@ from myna.languages import InterfaceLanguage
 from myna.tutor.interface import TutorRequest
 from myna.tutor.reference.course_reference import convert_example
 from myna.tutor.reference.phrase_index import PhraseEntry, PhraseMatches
+from myna.tutor.rules.questions import simplify_question
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
+from myna.tutor.schemas import ChatRole
 from myna.tutor.text.tokenizer import Tokenizer
 from myna.tutor.text.utterance import Span, Utterance, collect_indexes
 
@@ -40,9 +42,35 @@ def answer_lookup(
             _explain_term(reply, request, query, language, is_certain=True)
         elif query := extract_query(request.text, tokenizer, settings.possible_meaning_requests):
             _explain_term(reply, request, query, language, is_certain=len(query.split()) == 1)
+        elif _has_lookup_wording(request.text, tokenizer):
+            # The request names no term, as in "What does that mean?".
+            _explain_last_message(reply, request)
         if not reply.is_empty:
             return True
     return False
+
+
+def _has_lookup_wording(text: str, tokenizer: Tokenizer) -> bool:
+    settings = tokenizer.settings
+    keyword_lists = [
+        settings.translation_requests,
+        settings.meaning_requests,
+        settings.possible_meaning_requests,
+    ]
+    return any(map(Utterance(text, tokenizer).find_spans, keyword_lists))
+
+
+def _explain_last_message(reply: ReplyBuilder, request: TutorRequest) -> None:
+    """Translate the tutor's last message or, when it has no translation, simplify its question."""
+    message = next((item for item in request.history[::-1] if item.role == ChatRole.TUTOR), None)
+    if message and message.translation:
+        translation = {reply.context.interface_language: message.translation}
+        reply.add_literal_line(create_untranslated_text(message.text) | translation)
+        reply.add_note(message.translation)
+    elif reply.pending_question:
+        simplify_question(reply, reply.pending_question)
+    elif reply.suggestions:
+        reply.add_variant(reply.content.lines.example_answer, reply.suggestions[0])
 
 
 def _explain_term(

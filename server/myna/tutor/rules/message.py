@@ -11,6 +11,8 @@ from myna.tutor.text.utterance import Span, Utterance, collect_indexes
 MAX_NEGATION_DISTANCE = 5
 MAX_TRAILING_NEGATION_DISTANCE = 3
 MAX_POLARITY_INDEX = 4
+CONTRAST_SUBJECT_ID = "contrast"
+REJECTED_OPTION_SUBJECT_ID = "rejected-option"
 
 
 class Message(Utterance):
@@ -43,8 +45,11 @@ class Message(Utterance):
     def find_mentions(self, trigger: Trigger) -> list[Span]:
         spans = self.find_keywords(trigger.keywords) if trigger.keywords else []
         for subject_id in trigger.subjects:
-            spans += self.find_mentions(self._content.subjects[subject_id])
+            spans += self.find_subject(subject_id)
         return sorted(set(spans))
+
+    def find_subject(self, subject_id: str) -> list[Span]:
+        return self.find_mentions(self._content.subjects[subject_id])
 
     def find_matches(self, trigger: Trigger, ignores_negation: bool = False) -> list[Span]:
         mentions = self.find_mentions(trigger)
@@ -54,6 +59,8 @@ class Message(Utterance):
         # A keyword such as "does not work" includes its negation.
         if span.overlaps_any(self.negations + self._trailing_negations):
             return False
+        if span.start in self._rejected_option_indexes:
+            return True
         return any(
             self._is_in_scope(negation.end, span.start, MAX_NEGATION_DISTANCE)
             for negation in self.negations
@@ -90,9 +97,11 @@ class Message(Utterance):
         return self.polarity is not None and self.consists_of([])
 
     @cached_property
-    def preference_index(self) -> int:
-        """The index after "I prefer", from which keywords outrank earlier ones, or else 0."""
-        return max((span.end for span in self.find_keywords(self._intents.preference)), default=0)
+    def focus_index(self) -> int:
+        """The index after "I prefer" or "but", or else 0. Later keywords outrank earlier ones."""
+        preferences = self.find_keywords(self._intents.preference)
+        spans = preferences or self.find_subject(CONTRAST_SUBJECT_ID)
+        return max((span.end for span in spans), default=0)
 
     @cached_property
     def function_word_indexes(self) -> set[int]:
@@ -103,6 +112,14 @@ class Message(Utterance):
         detached_spans = self.find_keywords(self._intents.detached_no)
         spans = self._find_unless_neutral(self._intents.negation)
         return [span for span in spans if not span.overlaps_any(detached_spans)]
+
+    @cached_property
+    def _rejected_option_indexes(self) -> set[int]:
+        """The indexes of "films" in "I prefer books to films"."""
+        keywords = self._content.subjects[REJECTED_OPTION_SUBJECT_ID].keywords
+        slot = self.find_keyword_slot(keywords) if keywords else None
+        # A negation, as in "I do not prefer books to films", reverses the comparison.
+        return set(slot.indexes) if slot and not self.negations else set()
 
     @cached_property
     def _trailing_negations(self) -> list[Span]:

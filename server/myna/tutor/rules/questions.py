@@ -34,7 +34,13 @@ def ask_next_question(reply: ReplyBuilder, follow_up_id: str | None = None) -> N
     open_next_topic(reply)
 
 
-def ask_simpler_question(reply: ReplyBuilder) -> bool:
+def simplify_question(reply: ReplyBuilder, question: TutorQuestion) -> None:
+    if not _ask_simpler_question(reply):
+        reply.add_variant(reply.content.lines.example_answer, question.suggestions[0])
+        reply.add_question_translation()
+
+
+def _ask_simpler_question(reply: ReplyBuilder) -> bool:
     """Return False when the topic has no question left below the pending one's range."""
     topic = _get_current_topic(reply)
     candidates: list[TutorQuestion] = []

@@ -10,6 +10,7 @@ from myna.tutor.rules.remarks import (
     quote_unknown_thing,
     react_to_content,
     react_to_food,
+    remark_on_possession,
     remark_on_subject,
 )
 from myna.tutor.rules.reply_builder import ReplyBuilder
@@ -25,6 +26,7 @@ def react_to_answer(reply: ReplyBuilder, message: Message) -> Recognition | None
     return (
         _add_reaction(reply, select_reaction(message, shared_reactions.overriding))
         or (react_to_food(reply, message) if asks_for_food else None)
+        or remark_on_possession(reply, message)
         or _add_reaction(reply, select_reaction(message, reactions))
         or _react_to_stated_polarity(reply, message, reactions)
         or _add_reaction(reply, select_reaction(message, shared_reactions.fallback))
@@ -41,7 +43,7 @@ def select_reaction(message: Message, reactions: list[Reaction]) -> Reaction | N
     for index, reaction in enumerate(reactions):
         spans = message.find_matches(reaction, reaction.ignores_negation)
         if spans and {reaction.answer, message.polarity} != {"yes", "no"}:
-            preferred = [span for span in spans if span.end > message.preference_index]
+            preferred = [span for span in spans if span.end > message.focus_index]
             first = (preferred or spans)[0]
             theme_count = len(spans) if reaction.ignores_negation else 1
             is_general = reaction.answer is not None

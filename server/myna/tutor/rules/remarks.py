@@ -2,20 +2,22 @@
 
 from dataclasses import dataclass
 
-from myna.content.dialogues import Detail
+from myna.content.dialogues import Detail, TutorQuestion
 from myna.content.steering import SubjectKind
 from myna.languages import Level
 from myna.tutor.rules.details import find_food
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
 from myna.tutor.text.language_detection import load_word_zipfs
-from myna.tutor.text.utterance import Span
+from myna.tutor.text.utterance import Span, collect_indexes
 
 MAX_STATEMENT_WORD_COUNT = 8
 MIN_THEME_MENTION_COUNT = 2
 MAX_ECHO_WORD_COUNT = 3
 MAX_THING_ZIPF = 5.2
 FIRST_PERSON_SUBJECT_ID = "first-person"
+NUMBER_SUBJECT_ID = "number"
+FAMILY_COUNT_SUBJECT_IDS = ["possession", "count", "family"]
 
 
 @dataclass(frozen=True)
@@ -39,6 +41,21 @@ def react_to_content(reply: ReplyBuilder, message: Message) -> Recognition | Non
     )
 
 
+def remark_on_possession(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    """Read a bare "I have two brothers" as a fact, not as the reason that a question asks for."""
+    question = reply.pending_question
+    if question is None or question.is_either_or or _is_yes_or_no(question):
+        return None
+    mentions = [message.find_subject(subject_id) for subject_id in FAMILY_COUNT_SUBJECT_IDS]
+    if all(mentions) and message.consists_of([span for spans in mentions for span in spans]):
+        return remark_on_subject(reply, message, SubjectKind.THING)
+    return None
+
+
+def _is_yes_or_no(question: TutorQuestion) -> bool:
+    return any(reaction.answer for reaction in question.reactions)
+
+
 def quote_unknown_thing(reply: ReplyBuilder, message: Message) -> Recognition | None:
     """Quote the rarest word of a short answer, with the rare words next to it."""
     question = reply.pending_question
@@ -56,7 +73,8 @@ def quote_unknown_thing(reply: ReplyBuilder, message: Message) -> Recognition | 
     if not rare_indexes or message.word_count > MAX_STATEMENT_WORD_COUNT:
         return None
     rarest_index = min(rare_indexes, key=lambda index: (zipfs_by_index[index], -index))
-    indexes = [index for index in rare_indexes if abs(index - rarest_index) <= 1]
+    quotable_indexes = {*rare_indexes, *collect_indexes(message.find_subject(NUMBER_SUBJECT_ID))}
+    indexes = [index for index in quotable_indexes if abs(index - rarest_index) <= 1]
     text = message.get_original_text(Span(min(indexes), max(indexes) + 1))
     is_unlisted = not zipfs_by_index[rarest_index]
     if is_unlisted and text.islower() and message.word_count == len(indexes):
@@ -81,7 +99,7 @@ def _react_to_taste(reply: ReplyBuilder, message: Message) -> Recognition | None
     if span is None or len(span.indexes) > MAX_ECHO_WORD_COUNT:
         return None
     # An echo of "my job" or "it" would not make sense from the tutor.
-    first_person = message.find_mentions(reply.content.subjects[FIRST_PERSON_SUBJECT_ID])
+    first_person = message.find_subject(FIRST_PERSON_SUBJECT_ID)
     content_indexes = set(span.indexes) - message.function_word_indexes
     if not content_indexes or span.overlaps_any(first_person + message.negations):
         return None
@@ -98,7 +116,7 @@ def remark_on_subject(
     question = reply.pending_question
     question_text = message.parse_text(reply.get_target_text(question.text) if question else "")
     # The point of an answer to a yes-or-no question is its stance, not a theme in passing.
-    is_yes_or_no = question is not None and any(item.answer for item in question.reactions)
+    is_yes_or_no = question is not None and _is_yes_or_no(question)
     min_mention_count = MIN_THEME_MENTION_COUNT if kind == SubjectKind.THEME and is_yes_or_no else 1
     ranked = []
     for subject_id, subject in reply.content.subjects.items():
@@ -107,7 +125,8 @@ def remark_on_subject(
         spans = message.find_matches(subject, ignores_negation=kind == SubjectKind.THEME)
         if len(spans) >= min_mention_count and not question_text.find_mentions(subject):
             is_repeated = subject_id in reply.state.remarked_subject_ids
-            rank = (is_repeated, -len(spans), spans[0].start, -spans[0].end)
+            is_before_focus = spans[-1].end <= message.focus_index
+            rank = (is_before_focus, is_repeated, -len(spans), spans[0].start, -spans[0].end)
             ranked.append((rank, subject_id, subject.remark))
     if not ranked:
         return None

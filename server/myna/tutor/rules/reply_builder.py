@@ -42,6 +42,10 @@ class ReplyBuilder:
     def add_line(self, line: LocalizedText) -> None:
         self._lines.append(_fill_placeholders(line, self.state.details))
 
+    def add_literal_line(self, line: LocalizedText) -> None:
+        """Leave braces in `line` as they are, since it can quote the learner."""
+        self._lines.append(line)
+
     def add_variant(
         self, variants: list[LocalizedText], phrase: LocalizedText | None = None
     ) -> None:
