@@ -4,6 +4,10 @@ import type { SqlConnection, Sqlite } from '@/services/sqlite';
 
 import { migrateDatabase } from './migrations';
 
+// A negative cache_size is in KiB. The default 2 MB is smaller than a large account's indexes.
+const CONNECTION_PRAGMAS =
+  'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA cache_size = -32000';
+
 type Operation<Result> = (connection: SqlConnection) => Promise<Result>;
 
 /**
@@ -33,10 +37,10 @@ export class LocalDatabase {
     }
   }
 
-  /** Runs `operation` in a transaction and then notifies the change listeners. */
-  async write<Result>(operation: Operation<Result>): Promise<Result> {
+  /** Runs `operation` in a transaction and, unless `isSilent`, notifies the change listeners. */
+  async write<Result>(operation: Operation<Result>, { isSilent = false } = {}): Promise<Result> {
     const result = await this.read((connection) => runTransaction(connection, operation));
-    for (const listener of this.changeListeners) listener();
+    if (!isSilent) for (const listener of this.changeListeners) listener();
     return result;
   }
 
@@ -59,7 +63,7 @@ export class LocalDatabase {
     if (this.isDeleted) throw new Error(`database of userId=${this.userId} is deleted`);
     if (!this.connection) {
       const connection = await this.sqlite.openDatabase(this.fileName);
-      await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+      await connection.execAsync(CONNECTION_PRAGMAS);
       await runTransaction(connection, migrateDatabase);
       this.connection = connection;
     }

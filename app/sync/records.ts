@@ -20,11 +20,15 @@ export async function syncRecords(
     const page = await sendRequest(request);
     if (page.cursor === request.cursor && request.records.length === 0) return;
 
-    await database.write(async (connection) => {
-      await markRecordsUploaded(connection, request.records);
-      await storeServerRecords(connection, page.records);
-      await saveDocument(connection, CURSOR_KEY, page.cursor);
-    });
+    // Screens read again after the last page only, or a long pull would take quadratic time.
+    await database.write(
+      async (connection) => {
+        await markRecordsUploaded(connection, request.records);
+        await storeServerRecords(connection, page.records);
+        await saveDocument(connection, CURSOR_KEY, page.cursor);
+      },
+      { isSilent: page.hasMore },
+    );
     hasMore = page.hasMore || request.records.length === PAGE_SIZE;
   }
 }

@@ -41,6 +41,19 @@ it('serializes concurrent writes', async () => {
   expect(await readCounter(database)).toBe(3);
 });
 
+it.each([
+  [false, 1],
+  [true, 0],
+])('with isSilent=%s notifies a listener %i times', async (isSilent, expectedCount) => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+  const listener = jest.fn();
+  database.addChangeListener(listener);
+
+  await database.write((connection) => saveDocument(connection, 'counter', 1), { isSilent });
+
+  expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
 it('does not create a deleted file again', async () => {
   const database = new LocalDatabase(createInMemorySqlite(), 'user');
 
