@@ -68,6 +68,8 @@ def start_api(host: str = "0.0.0.0", port: int = 8000) -> None:
 def start_worker() -> None:
     """Run background and scheduled jobs."""
     run_dev_worker(load_dev_settings())
+    # `npm run dev` forwards Ctrl-C a second time, which would print a traceback during exit.
+    signal.signal(signal.SIGINT, signal.SIG_DFL)
 
 
 @cli.command("isolated")
