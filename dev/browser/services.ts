@@ -1,4 +1,5 @@
 import { noop } from 'es-toolkit';
+import { BackHandler } from 'react-native';
 
 import { nativeBrowser } from '@/services/browser';
 import { nativeNetwork } from '@/services/network';
@@ -14,6 +15,9 @@ import { createFakeBilling } from '../fakes/billing';
 import { fakeGoogleSignIn } from '../fakes/googleSignIn';
 import { fakeReminders } from '../fakes/reminders';
 import { API_PORT } from '../ports';
+
+// A browser has no hardware back button, and react-native-web reports each listener as an error.
+BackHandler.addEventListener = () => ({ remove: noop });
 
 export const browserServices: Services = {
   // The browser tests store the address of their own server.
