@@ -24,6 +24,9 @@ test('a whole IELTS test, with a restart and a timeout, reaches its result', asy
     await page.route(ANSWERS_URL, (route) => route.abort());
     await driver.startStage();
     await driver.answerPart();
+    // The device writes asynchronously. One retry interval lets it store the last answer.
+    await page.waitForRequest(ANSWERS_URL);
+    await page.waitForRequest(ANSWERS_URL);
     await page.getByText(t('exams.stage.offline')).waitFor();
     await driver.restartApp();
     await expect(page.getByRole('textbox').last()).not.toBeEmpty();
