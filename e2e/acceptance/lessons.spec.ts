@@ -11,9 +11,13 @@ test('a lesson resumes after a restart, and its result reaches the server', asyn
 }) => {
   const lesson = loadLesson('es-introduce-yourself');
   const { client } = await signIn();
+  const listServerRecords = async () =>
+    (await exchangeRecords({ client, body: { cursor: 0, records: [] } })).data.records;
   await openNextLesson(page, t);
   for (const stepIndex of [0, 1, 2]) await playStep(page, t, lesson, stepIndex);
   await expect(page.getByRole('button', { name: t('speech.pause') })).toBeVisible();
+  // A record reaches the server only after the device has stored it.
+  await expect.poll(listServerRecords).toContainEqual(expect.objectContaining({ stepIndex: 3 }));
 
   await page.reload();
   await openNextLesson(page, t);
@@ -22,10 +26,7 @@ test('a lesson resumes after a restart, and its result reaches the server', asyn
 
   await expect(page.getByText('8 new flashcards')).toBeVisible();
   await expect
-    .poll(
-      async () =>
-        (await exchangeRecords({ client, body: { cursor: 0, records: [] } })).data.records,
-    )
+    .poll(listServerRecords)
     .toContainEqual(expect.objectContaining({ type: 'lesson', subjectId: lesson.id, xp: 30 }));
 
   await pressButton(page, t('lesson.summary.nextLesson'));
