@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './e2e/support/chromium';
+import type { Options } from './e2e/support/fixtures';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 
-export default defineConfig({
+export default defineConfig<Options>({
   globalSetup: './e2e/support/globalSetup.ts',
   timeout: 120_000,
   expect: { timeout: 20_000 },
@@ -39,6 +40,16 @@ export default defineConfig({
       name: 'screens-russian',
       testDir: 'e2e/screens',
       use: { locale: 'ru-RU', colorScheme: 'dark', viewport: SMALL_VIEWPORT },
+    },
+    {
+      name: 'screens-large-text',
+      testDir: 'e2e/screens',
+      use: {
+        fontScale: 1.3,
+        isMobile: true,
+        viewport: SMALL_VIEWPORT,
+        contextOptions: { reducedMotion: 'reduce' },
+      },
     },
   ],
 });

@@ -8,6 +8,7 @@ import type { Services } from '@/services/types';
 
 import { browserAudioPlayer } from './audioPlayer';
 import { browserFiles } from './files';
+import { applyFontScale } from './fontScale';
 import { browserMicrophone } from './microphone';
 import { browserRecordings } from './recordings';
 import { BrowserTimePicker } from './TimePicker';
@@ -18,6 +19,8 @@ import { API_PORT } from '../ports';
 
 // A browser has no hardware back button, and react-native-web reports each listener as an error.
 BackHandler.addEventListener = () => ({ remove: noop });
+
+applyFontScale(Number(localStorage.getItem('fontScale') ?? 1));
 
 export const browserServices: Services = {
   // The browser tests store the address of their own server.

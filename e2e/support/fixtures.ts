@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
@@ -7,8 +6,7 @@ import { selectInterfaceLanguage } from '@/domain/languages';
 import { i18n } from '@/i18n';
 
 import { createLearner, getApiUrl, type Learner, type LearnerOptions } from './api';
-
-const ANIMATION_DURATION_MS = 800;
+import { captureAndCheckScreen } from './screenshots';
 
 /** Opens the app, signed in as `learner` when one is given. A reload keeps the device's state. */
 export async function openApp(page: Page, learner?: Learner): Promise<void> {
@@ -23,18 +21,26 @@ export async function openApp(page: Page, learner?: Learner): Promise<void> {
   await page.goto(process.env.E2E_APP_URL ?? '');
 }
 
+export interface Options {
+  /** The phone's text size setting. A value other than 1 needs `isMobile`. */
+  fontScale: number;
+}
+
 interface Fixtures {
   uiLanguage: InterfaceLanguage;
   /** The app's messages in the interface language of the running project. */
   t: TFunction;
   /** Creates an account and opens the app at Home. */
   signIn: (options?: LearnerOptions) => Promise<Learner>;
-  /** Saves screenshots/<project>/<name>.png and reports serious accessibility faults. */
+  /** Saves screenshots/<project>/<name>.png and reports split words and accessibility faults. */
   captureScreen: (name: string) => Promise<void>;
 }
 
-export const test = base.extend<Fixtures>({
-  async page({ page }, provide) {
+export const test = base.extend<Options & Fixtures>({
+  fontScale: [1, { option: true }],
+
+  async page({ page, fontScale }, provide) {
+    await page.addInitScript((scale) => localStorage.setItem('fontScale', `${scale}`), fontScale);
     const uncaughtErrors: Error[] = [];
     page.on('pageerror', (error) => uncaughtErrors.push(error));
     await provide(page);
@@ -55,21 +61,7 @@ export const test = base.extend<Fixtures>({
     }),
 
   captureScreen: ({ page }, provide, { project }) =>
-    provide(async (name) => {
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.screenshot({ path: `screenshots/${project.name}/${name}.png` });
-
-      const { violations } = await new AxeBuilder({ page })
-        .include('#root')
-        .setLegacyMode()
-        // A phone scrolls by touch, so a scroll view needs no keyboard focus.
-        .disableRules('scrollable-region-focusable')
-        .analyze();
-      const seriousFaults = violations
-        .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-        .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-      expect.soft(seriousFaults, `accessibility of ${name}`).toEqual([]);
-    }),
+    provide((name) => captureAndCheckScreen(page, `screenshots/${project.name}/${name}`)),
 });
 
 export { expect };
