@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { ApiError } from '@/api/errors';
 import type { Plan } from '@/api/generated';
-import type { Billing } from '@/services/billing';
+import { type Billing, noStoreBilling } from '@/services/billing';
 import type { KeyValueStorage } from '@/services/keyValueStorage';
 import { useAccountStore } from '@/stores/account';
 
@@ -20,11 +20,16 @@ function createReceipt(plan: Plan): string {
   return JSON.stringify({ store: 'fake', transactionId: randomUUID(), plan, isTrial, expiresAt });
 }
 
-/** `outcome` is "canceled", "refused" or "offline". With anything else, a purchase succeeds. */
+/**
+ * `outcome` is "canceled", "refused", "offline", or "unavailable" for a build without a store.
+ * With anything else, a purchase succeeds.
+ */
 export function createFakeBilling(
   storage: KeyValueStorage,
   outcome = process.env.EXPO_PUBLIC_FAKE_BILLING,
 ): Billing {
+  if (outcome === 'unavailable') return noStoreBilling;
+
   const listeners = new Set<(receipt: string) => void>();
   return {
     getPlans: async () => [
