@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import {
   Card,
@@ -15,6 +15,9 @@ import {
 
 import { Mascot, type MascotPose } from './Mascot';
 
+// In a narrower window, or with larger text, the artwork shrinks in proportion.
+const REFERENCE_WINDOW_WIDTH = 390;
+
 // Sizes in points. The artwork overflows the card's bottom right corner, which clips it.
 const LAYOUTS = {
   half: {
@@ -23,7 +26,6 @@ const LAYOUTS = {
     mascotSize: 124,
     haloDiameter: 140,
     titleVariant: 'cardTitle',
-    textWidth: '100%',
   },
   full: {
     minHeight: 168,
@@ -31,7 +33,6 @@ const LAYOUTS = {
     mascotSize: 168,
     haloDiameter: 230,
     titleVariant: 'section',
-    textWidth: '64%',
   },
 } as const;
 
@@ -58,6 +59,10 @@ export function FeatureCard({
   children,
 }: FeatureCardProps): ReactNode {
   const layout = LAYOUTS[width];
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const artworkScale = Math.min(1, windowWidth / fontScale / REFERENCE_WINDOW_WIDTH);
+  const pictureSize = layout.pictureSize * artworkScale;
+  const textStyle = width === 'full' && { marginRight: pictureSize - spacing.md };
   return (
     <Card
       fill={fill}
@@ -66,22 +71,22 @@ export function FeatureCard({
       style={[styles.card, { minHeight: layout.minHeight }, width === 'half' && styles.half]}
     >
       <Halo
-        diameter={layout.haloDiameter}
-        style={[styles.artwork, { width: layout.pictureSize, height: layout.pictureSize }]}
+        diameter={layout.haloDiameter * artworkScale}
+        style={[styles.artwork, { width: pictureSize, height: pictureSize }]}
       >
         {typeof artwork === 'string' ? (
-          <Mascot pose={artwork} size={layout.mascotSize} />
+          <Mascot pose={artwork} size={layout.mascotSize * artworkScale} />
         ) : (
-          <Icon icon={artwork} size={layout.pictureSize} />
+          <Icon icon={artwork} size={pictureSize} />
         )}
       </Halo>
       <Column gap="xxs">
         <Text variant="label">{label}</Text>
-        <Text variant={layout.titleVariant} weight="extrabold" style={{ width: layout.textWidth }}>
+        <Text variant={layout.titleVariant} weight="extrabold" style={textStyle}>
           {title}
         </Text>
       </Column>
-      <Column gap="sm" align="flex-start" style={{ width: layout.textWidth }}>
+      <Column gap="sm" align="flex-start" style={textStyle}>
         {children}
       </Column>
     </Card>

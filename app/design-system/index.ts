@@ -5,6 +5,7 @@ export { Button, IconButton, Spinner } from './components/Button';
 export { Card } from './components/Card';
 export { CountUp } from './components/CountUp';
 export { Entrance } from './components/Entrance';
+export { FlexibleArtwork } from './components/FlexibleArtwork';
 export { Halo } from './components/Halo';
 export { HeroPage } from './components/HeroPage';
 export { Icon, type IconData } from './components/Icon';

@@ -1,14 +1,10 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Column, Entrance, Halo, HeroPage, spacing, Text } from '@/design-system';
+import { Column, Entrance, FlexibleArtwork, Halo, HeroPage, spacing, Text } from '@/design-system';
 
 import { Confetti } from './Confetti';
 import { Mascot } from '../Mascot';
-
-/** The usual height of the titles, the panel and the footer. The mascot gets the rest. */
-const CONTENT_HEIGHT = 590;
 
 interface CelebrationPageProps {
   title: string;
@@ -24,7 +20,6 @@ export function CelebrationPage({
   footer,
   children,
 }: CelebrationPageProps): ReactNode {
-  const mascotSize = clamp(useWindowDimensions().height - CONTENT_HEIGHT, 96, 260);
   const hero = (
     <Column align="center" justify="center" gap="xs" style={styles.hero}>
       <Entrance style={styles.titles}>
@@ -37,9 +32,13 @@ export function CelebrationPage({
           </Text>
         )}
       </Entrance>
-      <Halo diameter={mascotSize * 1.5}>
-        <Mascot pose="celebrating" size={mascotSize} />
-      </Halo>
+      <FlexibleArtwork minHeight={88} maxHeight={260}>
+        {(size) => (
+          <Halo diameter={size * 1.5}>
+            <Mascot pose="celebrating" size={size} />
+          </Halo>
+        )}
+      </FlexibleArtwork>
       <Confetti />
     </Column>
   );

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   Column,
   Entrance,
   type Fill,
   fills,
+  FlexibleArtwork,
   Halo,
   Icon,
   type IconData,
+  radii,
   spacing,
   Text,
   ThemeProvider,
@@ -28,6 +30,31 @@ interface StateViewProps {
   actions?: ReactNode;
 }
 
+function StateArtwork({
+  pose,
+  badge,
+  diameter,
+}: Pick<StateViewProps, 'pose' | 'badge'> & { diameter: number }): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Halo diameter={diameter} style={{ width: diameter, height: diameter }}>
+      <Mascot pose={pose} size={diameter * 0.82} />
+      {badge && (
+        <Column
+          style={[
+            styles.badge,
+            { backgroundColor: fills[badge.fill], borderColor: colors.background },
+          ]}
+        >
+          <ThemeProvider surface={badge.fill}>
+            <Icon icon={badge.icon} size={Math.round(diameter * 0.13)} />
+          </ThemeProvider>
+        </Column>
+      )}
+    </Halo>
+  );
+}
+
 /** Fills a Page with an empty, error, locked or finished state. */
 export function StateView({
   pose,
@@ -37,29 +64,12 @@ export function StateView({
   children,
   actions,
 }: StateViewProps): ReactNode {
-  const { colors } = useTheme();
-  const diameter = Math.min(280, useWindowDimensions().height * (children ? 0.27 : 0.33));
-
   return (
     <Entrance style={styles.container}>
       <Column gap="xs" align="center" justify="center" style={styles.message}>
-        <Halo diameter={diameter} style={{ width: diameter, height: diameter }}>
-          <Mascot pose={pose} size={diameter * 0.82} />
-          {badge && (
-            <Column
-              align="center"
-              justify="center"
-              style={[
-                styles.badge,
-                { backgroundColor: fills[badge.fill], borderColor: colors.background },
-              ]}
-            >
-              <ThemeProvider surface={badge.fill}>
-                <Icon icon={badge.icon} size={28} />
-              </ThemeProvider>
-            </Column>
-          )}
-        </Halo>
+        <FlexibleArtwork minHeight={104} maxHeight={280}>
+          {(diameter) => <StateArtwork pose={pose} badge={badge} diameter={diameter} />}
+        </FlexibleArtwork>
         <EmphasizedText role="heading" variant="title" align="center" emphasis={{ color: 'brand' }}>
           {title}
         </EmphasizedText>
@@ -80,9 +90,8 @@ const styles = StyleSheet.create({
     position: 'absolute',
     right: '4%',
     bottom: '4%',
-    width: 68,
-    height: 68,
-    borderRadius: 34,
-    borderWidth: 6,
+    padding: spacing.xs,
+    borderRadius: radii.panel,
+    borderWidth: spacing.xxs,
   },
 });

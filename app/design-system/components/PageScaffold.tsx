@@ -32,6 +32,9 @@ export function ScrollingBody({
   const { colors } = useTheme();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = contentHeight - viewportHeight > spacing.sm;
 
   return (
     <>
@@ -40,6 +43,8 @@ export function ScrollingBody({
         bottomOffset={footerHeight + spacing.md}
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, height) => setContentHeight(height)}
         {...scrollProps}
       />
       <KeyboardStickyView
@@ -54,6 +59,7 @@ export function ScrollingBody({
                 paddingHorizontal: gutter,
                 paddingBottom: bottomInset,
                 backgroundColor: colors.background,
+                borderTopColor: hasOverflow ? colors.track : colors.background,
               },
             ]}
           >
@@ -68,5 +74,5 @@ export function ScrollingBody({
 
 const styles = StyleSheet.create({
   scrollView: { flex: 1 },
-  footer: { gap: spacing.xs, paddingTop: spacing.sm },
+  footer: { gap: spacing.xs, paddingTop: spacing.sm, borderTopWidth: 1 },
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { spacing } from '../primitives/scales';
@@ -8,8 +9,12 @@ import { useTheme } from '../semantic/theme';
 export function StandalonePage({ children }: { children: ReactNode }): ReactNode {
   const backgroundColor = useTheme().colors.canvas;
   return (
-    <SafeAreaView style={{ flex: 1, padding: spacing.md, backgroundColor }}>
-      {children}
+    <SafeAreaView style={{ flex: 1, backgroundColor }}>
+      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.xxs, padding: spacing.md },
+});

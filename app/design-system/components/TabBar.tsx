@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
@@ -52,18 +53,28 @@ export function TabBar({ items }: { items: TabItem[] }): ReactNode {
   const { colors } = useTheme();
   const bottom = useBottomInset();
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { bottom, backgroundColor: colors.tabBar, borderColor: colors.hairline }]}
-    >
-      {items.map((item) => (
-        <Tab key={item.label} {...item} />
-      ))}
-    </View>
+    <>
+      <LinearGradient
+        colors={[applyOpacity(colors.canvas, 0), colors.canvas, colors.canvas]}
+        style={[styles.scrim, { height: bottom + TAB_BAR_HEIGHT }]}
+      />
+      <View
+        role="tablist"
+        style={[
+          styles.bar,
+          { bottom, backgroundColor: colors.tabBar, borderColor: colors.hairline },
+        ]}
+      >
+        {items.map((item) => (
+          <Tab key={item.label} {...item} />
+        ))}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  scrim: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   bar: {
     position: 'absolute',
     left: spacing.md,

@@ -11,6 +11,16 @@ import { useTheme } from '../semantic/theme';
 
 export const MAX_FONT_SCALE = 1.5;
 
+type TextVariant = keyof typeof typography;
+
+// As in both systems' own type scales, a heading grows less than body text.
+const MAX_HEADING_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: 1,
+  hero: 1.1,
+  title: 1.15,
+  section: 1.3,
+};
+
 interface SpanProps extends NativeTextProps {
   color?: TextColor;
   weight?: keyof typeof fontFamilies;
@@ -21,7 +31,6 @@ export function Span({ color, weight, style, ...props }: SpanProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         color && { color: colors[color] },
         style,
@@ -33,7 +42,7 @@ export function Span({ color, weight, style, ...props }: SpanProps): ReactNode {
 }
 
 export interface TextProps extends SpanProps {
-  variant?: keyof typeof typography;
+  variant?: TextVariant;
   align?: TextStyle['textAlign'];
 }
 
@@ -47,6 +56,7 @@ export function Text({
   return (
     <Span
       color={color}
+      maxFontSizeMultiplier={MAX_HEADING_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       style={[typography[variant], { textAlign: align, flexShrink: 1 }, style]}
       {...props}
     />

@@ -1,7 +1,6 @@
 /** Bright backgrounds, equal in both color schemes. Text on them is always `INK`. */
 export const fills = {
   brand: '#5CCBFF',
-  brandPressed: '#38B8F5',
   success: '#5FDB8F',
   warning: '#FFC845',
   danger: '#FF7570',
