@@ -1,4 +1,4 @@
-import { debounce, Mutex } from 'es-toolkit';
+import { debounce } from 'es-toolkit';
 import {
   AudioModule,
   getRecordingPermissionsAsync,
@@ -8,7 +8,7 @@ import {
 import { resampleAudio, SAMPLE_RATE, type Samples } from '@/domain/audio';
 
 import { waitForAbort } from './abortSignal';
-import { enablePlaybackMode } from './audioSession';
+import { enablePlaybackMode, runInAudioSession } from './audioSession';
 
 export const STALL_TIMEOUT_MS = 3000;
 
@@ -56,8 +56,6 @@ async function streamAudio(
 }
 
 export function createNativeMicrophone(): Microphone {
-  // Closing a stream deactivates the iOS audio session, so the next stream has to wait for that.
-  const captureMutex = new Mutex();
   let hasRequestedPermission = false;
 
   return {
@@ -72,9 +70,6 @@ export function createNativeMicrophone(): Microphone {
       hasRequestedPermission = true;
       return granted ? 'granted' : 'denied';
     },
-    async captureAudio(onChunk, signal) {
-      await captureMutex.acquire();
-      await streamAudio(onChunk, signal).finally(() => captureMutex.release());
-    },
+    captureAudio: (onChunk, signal) => runInAudioSession(() => streamAudio(onChunk, signal)),
   };
 }

@@ -16,14 +16,16 @@ const mockPlayer = {
 jest.mock('expo-audio', () => ({
   createAudioPlayer: jest.fn(() => mockPlayer),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: async () => {},
 }));
+
+let controller: AbortController;
 
 function emitStatus(status: Partial<AudioStatus>) {
   mockPlayer.addListener.mock.lastCall[1]({ currentTime: 0, ...status });
 }
 
 async function startSegment() {
-  const controller = new AbortController();
   const onPosition = jest.fn();
   const onInterruption = jest.fn();
   const completion = nativeAudioPlayer.playSound('file:///clip.mp3', {
@@ -35,10 +37,20 @@ async function startSegment() {
     signal: controller.signal,
   });
   await waitFor(() => emitStatus({ isLoaded: true }));
-  return { controller, onPosition, onInterruption, completion };
+  return { onPosition, onInterruption, completion };
 }
 
-beforeEach(() => jest.clearAllMocks());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  controller = new AbortController();
+});
+
+afterEach(async () => {
+  controller.abort();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+});
 
 it('plays from exactly startSeconds at the given rate', async () => {
   await startSegment();
@@ -91,7 +103,7 @@ it.each([
 );
 
 it('stops when the signal aborts', async () => {
-  const { controller, completion } = await startSegment();
+  const { completion } = await startSegment();
 
   controller.abort();
   await completion;

@@ -15,6 +15,7 @@ jest.mock('expo-audio', () => ({
   getRecordingPermissionsAsync: () => mockGetPermission(),
   requestRecordingPermissionsAsync: () => mockGetPermission(),
   setAudioModeAsync: jest.fn(),
+  setIsAudioActiveAsync: async () => {},
 }));
 
 const PLAYBACK_MODE = expect.objectContaining({
@@ -23,10 +24,12 @@ const PLAYBACK_MODE = expect.objectContaining({
   interruptionMode: 'doNotMix',
 });
 
-function startCapture(microphone = createNativeMicrophone()) {
-  const controller = new AbortController();
+let controller = new AbortController();
+
+function startCapture() {
+  controller = new AbortController();
   const onChunk = jest.fn();
-  return { controller, onChunk, completion: microphone.captureAudio(onChunk, controller.signal) };
+  return { onChunk, completion: createNativeMicrophone().captureAudio(onChunk, controller.signal) };
 }
 
 beforeEach(() => {
@@ -35,7 +38,11 @@ beforeEach(() => {
   mockStream.addListener.mockReturnValue({ remove: jest.fn() });
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  controller.abort();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+});
 
 it('converts a buffer with another sample rate', async () => {
   const { onChunk } = startCapture();
@@ -48,7 +55,7 @@ it('converts a buffer with another sample rate', async () => {
 });
 
 it('closes a stream that is aborted while it starts, and restores playback mode', async () => {
-  const { controller, completion } = startCapture();
+  const { completion } = startCapture();
 
   controller.abort();
   await completion;
@@ -74,10 +81,10 @@ it('rejects when the stream stops delivering audio', async () => {
 });
 
 it('starts a stream only after the previous one has stopped', async () => {
-  const microphone = createNativeMicrophone();
-  startCapture(microphone).controller.abort();
+  startCapture();
+  controller.abort();
 
-  startCapture(microphone);
+  startCapture();
   await waitFor(() => expect(mockStream.start).toHaveBeenCalledTimes(2));
 
   const [stopOrder = Infinity] = mockStream.stop.mock.invocationCallOrder;
