@@ -22,7 +22,7 @@ interface LessonPlayerProps {
   onFinish: (score: QuizScore) => void;
 }
 
-/** Shows the lesson's steps in order and stores the current one, so that the lesson can resume. */
+/** Stores each step before showing it, so that the lesson resumes at the step last seen. */
 export function LessonPlayer({
   lesson,
   initialStepIndex,
@@ -31,11 +31,17 @@ export function LessonPlayer({
   const { t } = useTranslation();
   const { localizeText } = useLocalization();
   const stepCount = lesson.steps.length;
-  const [stepIndex, setStepIndex] = useState(Math.min(initialStepIndex, stepCount - 1));
+  // A pack update can leave a lesson with fewer steps than the stored index.
+  const firstStepIndex = Math.min(initialStepIndex, stepCount - 1);
+  const [stepIndex, setStepIndex] = useState(firstStepIndex);
   const { mutate: saveStepIndex } = useLocalMutation((connection, index: number) =>
     saveLessonProgress(connection, { id: lesson.id, status: 'inProgress', stepIndex: index }),
   );
-  useEffect(() => saveStepIndex(stepIndex), [saveStepIndex, stepIndex]);
+  useEffect(() => saveStepIndex(firstStepIndex), [saveStepIndex, firstStepIndex]);
+
+  function openStep(index: number): void {
+    saveStepIndex(index, { onSuccess: () => setStepIndex(index) });
+  }
 
   const step = lesson.steps[stepIndex];
   if (!step) throw new Error(`lessonId=${lesson.id} has no step at stepIndex=${stepIndex}`);
@@ -55,8 +61,8 @@ export function LessonPlayer({
   const controls = {
     header,
     nextLabel: nextStep ? t(`lesson.next.${nextStep.type}`) : t('lesson.finish'),
-    onNext: () => setStepIndex(stepIndex + 1),
-    onBack: stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : undefined,
+    onNext: () => openStep(stepIndex + 1),
+    onBack: stepIndex > 0 ? () => openStep(stepIndex - 1) : undefined,
   };
   const stepProps = { lesson, controls };
 

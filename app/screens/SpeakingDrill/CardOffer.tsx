@@ -16,6 +16,7 @@ interface CardOfferProps {
 export function CardOffer({ phrase, displayedWord }: CardOfferProps): ReactNode {
   const { targetLang } = useActiveEnrollment();
   const { findTranslation } = useLocalization();
+  // As an object key, the Spanish word "constructor" would find a member of the prototype.
   const entry = new Map(Object.entries(phrase.glossary)).get(displayedWord);
   const content = entry
     ? createCardContent(targetLang, entry)

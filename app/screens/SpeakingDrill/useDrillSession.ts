@@ -13,6 +13,7 @@ interface DrillSession {
   phrasesQuery: UseQueryResult<DrillPhrase[]>;
   /** Equals the number of phrases when the session is finished. */
   phraseIndex: number;
+  /** By phrase index. Only stored attempts count, so that the summary's XP is the stored XP. */
   bestAttempts: Record<number, SpeechAttemptRead>;
   recordAttempt: (attempt: SpeechAttemptRead) => void;
   showNextPhrase: () => void;
@@ -49,11 +50,10 @@ export function useDrillSession(): DrillSession {
     bestAttempts,
     recordAttempt(attempt) {
       const bestScore = bestAttempts[phraseIndex]?.score ?? 0;
-      saveOutcome({
-        attempt,
-        isFirstPass: isPassingScore(attempt.score) && !isPassingScore(bestScore),
-      });
-      if (attempt.score >= bestScore) setBestAttempts({ ...bestAttempts, [phraseIndex]: attempt });
+      const isFirstPass = isPassingScore(attempt.score) && !isPassingScore(bestScore);
+      const nextAttempts =
+        attempt.score >= bestScore ? { ...bestAttempts, [phraseIndex]: attempt } : bestAttempts;
+      saveOutcome({ attempt, isFirstPass }, { onSuccess: () => setBestAttempts(nextAttempts) });
     },
     showNextPhrase: () => setPhraseIndex(phraseIndex + 1),
     restartSession() {

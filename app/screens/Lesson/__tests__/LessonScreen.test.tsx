@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { LessonRead, ModuleRead } from '@/api/generated';
 import { saveDocument } from '@/database/documents';
-import { saveLessonProgress } from '@/database/lessons';
+import { getResumeStepIndex, saveLessonProgress } from '@/database/lessons';
 import { useAccountStore } from '@/stores/account';
 import { apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildModule, installTestPack } from '@testing/downloads';
@@ -51,6 +51,41 @@ it('resumes a downloaded lesson at the stored step', async () => {
   await renderOffline({ stepIndex: STEP_INDEXES.reading });
 
   expect(await screen.findByText('Step 3 of 6 · Reading')).toBeOnTheScreen();
+});
+
+it('has stored a step by the time it is shown', async () => {
+  const { database } = await renderOffline();
+
+  await pressTexts('Next: vocabulary');
+  await screen.findByText('Step 2 of 6 · Vocabulary');
+
+  expect(await database.read((connection) => getResumeStepIndex(connection, LESSON.id))).toBe(1);
+});
+
+it('reports a step that cannot be stored and stays on the previous one', async () => {
+  const { database } = await renderOffline();
+  await screen.findByText('Next: vocabulary');
+  jest.spyOn(database, 'write').mockRejectedValue(new Error('disk is full'));
+
+  await pressTexts('Next: vocabulary');
+  await screen.findByRole('status');
+
+  expect(screen.getByText('Step 1 of 6 · Grammar')).toBeOnTheScreen();
+});
+
+it('keeps the quiz result until it can be stored', async () => {
+  const { database } = await renderOffline({
+    stepIndex: STEP_INDEXES.quiz,
+    enrollment: { level: 'B1' },
+  });
+  await pressTexts('Sí', 'Check');
+  jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk is full'));
+  await pressTexts('Finish lesson');
+  await screen.findByRole('status');
+
+  await pressTexts('Finish lesson');
+
+  expect(await screen.findByText('1 of 1')).toBeOnTheScreen();
 });
 
 it('needs internet for a lesson that is not downloaded', async () => {

@@ -37,7 +37,7 @@ async function renderDrill(...scores: number[]) {
   for (const score of scores) await completeScoring(services, buildSpeechAttempt(TEXT, score));
   const readRecords = (kind: 'activity' | 'card' | 'practicedWord') =>
     database.read((connection) => listRecords(connection, kind, 'ORDER BY id'));
-  return { services, readRecords };
+  return { services, database, readRecords };
 }
 
 beforeEach(() => {
@@ -47,16 +47,21 @@ beforeEach(() => {
   apiMock.onPost('/speech/word-help').reply(200, { ipa: 'teˈraθa', tip: TIP });
 });
 
-it('plays the model phrase at once, and slowly on request', async () => {
+it('plays the model phrase at once', async () => {
+  await renderDrill();
+
+  await waitFor(() =>
+    expect(getRequestBodies('/speech/clips')).toMatchObject([{ text: TEXT, speed: 'normal' }]),
+  );
+});
+
+it('plays the model phrase slowly on request', async () => {
   await renderDrill();
 
   await pressButton('Listen slowly');
 
   await waitFor(() =>
-    expect(getRequestBodies('/speech/clips')).toMatchObject([
-      { text: TEXT, speed: 'normal' },
-      { text: TEXT, speed: 'slow' },
-    ]),
+    expect(getRequestBodies('/speech/clips').at(-1)).toMatchObject({ text: TEXT, speed: 'slow' }),
   );
 });
 
@@ -108,6 +113,17 @@ it.each([
   const { readRecords } = await renderDrill(...scores);
 
   expect(await readRecords('activity')).toMatchObject(expectedActivities);
+});
+
+it('awards the XP of a pass that could not be stored for the next pass', async () => {
+  const { services, database, readRecords } = await renderDrill();
+  jest.spyOn(database, 'write').mockRejectedValueOnce(new Error('disk is full'));
+  await completeScoring(services, buildSpeechAttempt(TEXT, 90));
+  await screen.findByRole('status');
+
+  await completeScoring(services, buildSpeechAttempt(TEXT, 85));
+
+  expect(await readRecords('activity')).toMatchObject([{ type: 'drillPhrase', xp: 2 }]);
 });
 
 it('saves the latest score of each word', async () => {
