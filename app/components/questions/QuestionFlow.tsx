@@ -47,6 +47,7 @@ export function QuestionFlow({
   const isOnline = useIsOnline();
   const microphonePermission = useMicrophonePermission();
   const [isSpeechDeclined, setIsSpeechDeclined] = useState(false);
+  const [tapFallbackIndex, setTapFallbackIndex] = useState<number | null>(null);
   const [previousOutcomes, setPreviousOutcomes] = useState<Outcome[]>([]);
   const [result, setResult] = useState<{ answer: Answer; verdict: Verdict } | null>(null);
 
@@ -56,6 +57,11 @@ export function QuestionFlow({
   const question = queue[index];
   if (!question) throw new Error('QuestionFlow requires at least one question');
   const isLastQuestion = index === queue.length - 1;
+
+  // The fallback lasts for the whole question, so a network that returns discards no selection.
+  const isSpoken = question.type === 'speak' && tapFallbackIndex !== index;
+  const canSpeak = isOnline && microphonePermission.status !== 'denied' && !isSpeechDeclined;
+  if (isSpoken && !canSpeak && !result) setTapFallbackIndex(index);
 
   const submitAnswer = (answer: Answer): void => {
     const verdict = checkAnswer(question, answer);
@@ -93,10 +99,8 @@ export function QuestionFlow({
     ),
   };
   const questionProps = { targetLang, layout, onSubmit: submitAnswer };
-  const canSpeak = isOnline && microphonePermission.status !== 'denied' && !isSpeechDeclined;
-  const isSpoken = result ? result.answer.kind === 'speech' : canSpeak;
 
-  return question.type === 'speak' && isSpoken ? (
+  return isSpoken ? (
     <SpokenQuestion
       key={index}
       question={question}

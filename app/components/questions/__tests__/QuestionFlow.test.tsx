@@ -139,6 +139,16 @@ describe('a spoken question', () => {
     expect(screen.getByRole('radio', { name: 'Soy Ana.' })).toBeOnTheScreen();
   });
 
+  it('keeps the tapped option when the network returns', async () => {
+    onlineManager.setOnline(false);
+    await renderFlow([SPEAK]);
+    await pressTexts('Soy Ana.');
+
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(screen.getByRole('radio', { name: 'Soy Ana.' })).toBeChecked();
+  });
+
   it('becomes a tap question when the learner cannot speak', async () => {
     await renderFlow([SPEAK]);
 
