@@ -11,6 +11,8 @@ from myna.exams.scoring.writing_model import load_writing_model
 
 COPIED_PHRASE_LENGTH = 6
 REPEATED_PHRASE_LENGTH = 10
+# Weak writers reuse whole sentences, so only a longer repetition in an essay indicates pasting.
+PASTED_PHRASE_LENGTH = 20
 MAX_COPIED_RATIO = 0.6
 # A text that is pasted twice has a ratio of 0.5.
 MAX_REPEATED_RATIO = 0.48
@@ -35,25 +37,28 @@ def _find_copied_indexes(words: Sequence[str], task_text: str) -> set[int]:
     }
 
 
-def _find_repeated_indexes(words: Sequence[str]) -> set[int]:
+def _find_repeated_indexes(words: Sequence[str], phrase_length: int) -> set[int]:
     indexes: set[int] = set()
     earlier_phrases = set()
-    for start, phrase in enumerate(_list_phrases(words, REPEATED_PHRASE_LENGTH)):
+    for start, phrase in enumerate(_list_phrases(words, phrase_length)):
         if phrase in earlier_phrases:
-            indexes.update(range(start, start + REPEATED_PHRASE_LENGTH))
+            indexes.update(range(start, start + phrase_length))
         earlier_phrases.add(phrase)
     return indexes
 
 
 def count_original_words(text: str, task_text: str) -> int:
     words = split_words(text)
-    return len(words) - len(_find_copied_indexes(words, task_text) | _find_repeated_indexes(words))
+    repeated_indexes = _find_repeated_indexes(words, REPEATED_PHRASE_LENGTH)
+    return len(words) - len(_find_copied_indexes(words, task_text) | repeated_indexes)
 
 
-def find_originality_flag(words: Sequence[str], task_text: str) -> ExamAnswerFlag | None:
+def find_originality_flag(
+    words: Sequence[str], task_text: str, repeated_phrase_length: int = REPEATED_PHRASE_LENGTH
+) -> ExamAnswerFlag | None:
     if len(_find_copied_indexes(words, task_text)) > MAX_COPIED_RATIO * len(words):
         return ExamAnswerFlag.COPIED
-    if len(_find_repeated_indexes(words)) > MAX_REPEATED_RATIO * len(words):
+    if len(_find_repeated_indexes(words, repeated_phrase_length)) > MAX_REPEATED_RATIO * len(words):
         return ExamAnswerFlag.REPEATED
     return None
 
@@ -67,7 +72,7 @@ def find_essay_flag(text: str, topic: Topic) -> ExamAnswerFlag | None:
     )
     if not has_function_words and mean(map(is_known_word, words)) < MIN_KNOWN_WORD_RATIO:
         return ExamAnswerFlag.NOT_ENGLISH
-    if flag := find_originality_flag(words, topic.task_text):
+    if flag := find_originality_flag(words, topic.task_text, PASTED_PHRASE_LENGTH):
         return flag
     if count_original_words(text, topic.task_text) <= MAX_TOO_SHORT_WORD_COUNT:
         return ExamAnswerFlag.TOO_SHORT

@@ -27,7 +27,7 @@ class Topic:
     sample_answer: str
 
 
-def count_content_lemmas(text: str) -> Counter[str]:
+def _count_content_lemmas(text: str) -> Counter[str]:
     words = (word for word in split_words(text) if word not in CLASS_INDEXES_BY_WORD)
     return Counter(get_lemma(word) for word in words if word[0].isalpha() and is_known_word(word))
 
@@ -36,7 +36,7 @@ def _weigh_lemmas(text: str) -> dict[str, float]:
     """Return a unit TF-IDF vector, with general word frequency in place of document frequency."""
     weights = {
         lemma: count * min(GENERAL_WORD_ZIPF - zipf, MAX_WORD_WEIGHT)
-        for lemma, count in count_content_lemmas(text).items()
+        for lemma, count in _count_content_lemmas(text).items()
         if (zipf := get_zipf(lemma)) < GENERAL_WORD_ZIPF
     }
     norm = math.hypot(*weights.values())
@@ -48,10 +48,18 @@ def measure_similarity(text: str, topic: Topic) -> float:
     return sum(weight * expected.get(lemma, 0) for lemma, weight in _weigh_lemmas(text).items())
 
 
+def shares_content_word(text: str, other_text: str) -> bool:
+    return bool(_count_content_lemmas(text) & _count_content_lemmas(other_text))
+
+
+def _collect_lemmas(text: str) -> set[str]:
+    return set(map(get_lemma, split_words(text)))
+
+
 def measure_coverage(text: str, key_points: Sequence[str]) -> float:
-    """Return the share of `key_points` of which `text` uses at least one word."""
-    lemmas = count_content_lemmas(text)
-    return mean(bool(lemmas & count_content_lemmas(key_point)) for key_point in key_points)
+    """Return the share of `key_points` of which `text` uses at least one word, however common."""
+    lemmas = _collect_lemmas(text)
+    return mean(bool(lemmas & _collect_lemmas(key_point)) for key_point in key_points)
 
 
 def measure_relevance_ratio(text: str, topic: Topic) -> float:

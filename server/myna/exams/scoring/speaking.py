@@ -24,7 +24,7 @@ from myna.exams.scoring.criteria import (
     assess_criteria,
 )
 from myna.exams.scoring.guards import find_originality_flag
-from myna.exams.scoring.relevance import measure_coverage
+from myna.exams.scoring.relevance import shares_content_word
 from myna.exams.stages import NumberedItem
 from myna.languages import TargetLanguage
 from myna.speech.recognition.recognizer import RecognizedWord
@@ -119,7 +119,7 @@ def _rate_repetition(word_scores: list[WordScore]) -> Ratings | None:
 
 def _find_transcript_flag(item: InterviewItem, tokens: list[str]) -> ExamAnswerFlag | None:
     task_text = " ".join([item.prompt, *item.cue_points])
-    is_relevant = measure_coverage(" ".join(tokens), [f"{task_text} {item.topic_words}"])
+    is_relevant = shares_content_word(" ".join(tokens), f"{task_text} {item.topic_words}")
     if len(tokens) >= MIN_OFF_TOPIC_WORD_COUNT and not is_relevant:
         return ExamAnswerFlag.OFF_TOPIC
     return find_originality_flag(tokens, task_text)
