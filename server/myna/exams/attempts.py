@@ -18,7 +18,13 @@ from myna.exams.errors import AttemptNotScoredError
 from myna.exams.models import MockAttempt, MockStage
 from myna.exams.presentation import present_attempt, present_review
 from myna.exams.progression import Progression, select_stages
-from myna.exams.schemas.attempts import ExamAttemptCreate, ExamAttemptRead, ExamAttemptState
+from myna.exams.schemas.attempts import (
+    ExamAttemptCreate,
+    ExamAttemptFilter,
+    ExamAttemptRead,
+    ExamAttemptState,
+    ExamStageReceipt,
+)
 from myna.exams.schemas.results import ExamPartReview
 from myna.exams.stages import split_section
 from myna.jobs import enqueue_after_commit
@@ -28,7 +34,6 @@ from myna.users.models import User
 from myna.users.service import lock_user
 
 CREATION_RATE_LIMIT = RateLimitItemPerHour(60, namespace="exam_attempts")
-MAX_LISTED_ATTEMPT_COUNT = 100
 
 
 def get_attempt_prefix(user_id: UUID, attempt_id: UUID) -> str:
@@ -97,15 +102,41 @@ def _build_stages(attempt: MockAttempt, mock_test: MockTest) -> list[MockStage]:
     ]
 
 
-async def list_attempts(session: AsyncSession, user: User) -> Sequence[MockAttempt]:
-    query = select(MockAttempt).filter_by(user_id=user.id).limit(MAX_LISTED_ATTEMPT_COUNT)
+async def list_attempts(
+    session: AsyncSession, user: User, filters: ExamAttemptFilter
+) -> Sequence[MockAttempt]:
+    query = select(MockAttempt).filter_by(user_id=user.id).limit(filters.limit)
+    if filters.exam_id is not None:
+        query = query.filter_by(exam_id=filters.exam_id)
+    if filters.before is not None:
+        query = query.where(MockAttempt.started_at < filters.before)
     return (await session.exec(query.order_by(col(MockAttempt.started_at).desc()))).all()
+
+
+async def _find_receipt(session: AsyncSession, attempt_id: UUID) -> ExamStageReceipt | None:
+    query = (
+        select(MockStage.id, MockStage.answers, MockStage.recording_path)
+        .filter_by(attempt_id=attempt_id, is_closed=True)
+        .where(col(MockStage.started_at).is_not(None))
+        .order_by(col(MockStage.order).desc())
+    )
+    row = (await session.exec(query.limit(1))).first()
+    if row is None:
+        return None
+    stage_id, answers, recording_path = row
+    return ExamStageReceipt(
+        stage_id=stage_id,
+        revisions={number: answer.revision for number, answer in answers.items()},
+        has_recording=recording_path is not None,
+    )
 
 
 async def read_attempt(resources: Resources, user: User, attempt_id: UUID) -> ExamAttemptRead:
     async with lock_attempt(resources, user.id, attempt_id) as progression:
         stage = await progression.find_current_stage()
-    return present_attempt(progression.attempt, stage, resources.media_storage, get_current_time())
+        receipt = await _find_receipt(progression.session, attempt_id)
+    storage, now = resources.media_storage, get_current_time()
+    return present_attempt(progression.attempt, stage, receipt, storage, now)
 
 
 async def finish_attempt(resources: Resources, user: User, attempt_id: UUID) -> None:

@@ -4,7 +4,12 @@ from datetime import datetime, timedelta
 
 from myna.exams.models import MockAttempt, MockStage
 from myna.exams.questions import present_question
-from myna.exams.schemas.attempts import ExamAttemptRead, ExamAttemptSummary, ExamStageRead
+from myna.exams.schemas.attempts import (
+    ExamAttemptRead,
+    ExamAttemptSummary,
+    ExamStageRead,
+    ExamStageReceipt,
+)
 from myna.exams.schemas.questions import ExamAudio, ExamPart, ExamQuestionGroup
 from myna.exams.schemas.results import ExamPartReview
 from myna.media.jobs import RECORDING_RETENTION
@@ -65,12 +70,17 @@ def _present_stage(stage: MockStage, storage: MediaStorage, now: datetime) -> Ex
 
 
 def present_attempt(
-    attempt: MockAttempt, stage: MockStage | None, storage: MediaStorage, now: datetime
+    attempt: MockAttempt,
+    stage: MockStage | None,
+    receipt: ExamStageReceipt | None,
+    storage: MediaStorage,
+    now: datetime,
 ) -> ExamAttemptRead:
     return ExamAttemptRead(
         **dict(ExamAttemptSummary.model_validate(attempt)),
         server_time=now,
         stage=_present_stage(stage, storage, now) if stage else None,
+        receipt=receipt,
     )
 
 

@@ -2,7 +2,7 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, File, Path
+from fastapi import APIRouter, Depends, File, Path, Query
 
 from myna.billing.dependencies import PremiumUser, get_premium_user
 from myna.content.exams.preparation import ExamCourse
@@ -14,6 +14,7 @@ from myna.exams.recordings import MAX_RECORDING_SIZE_BYTES
 from myna.exams.schemas.attempts import (
     ExamAnswersUpdate,
     ExamAttemptCreate,
+    ExamAttemptFilter,
     ExamAttemptRead,
     ExamAttemptSummary,
     ExamRead,
@@ -41,9 +42,12 @@ async def get_exam_course(
 
 
 @router.get("/exam-attempts")
-async def list_exam_attempts(user: PremiumUser, session: SessionDep) -> list[ExamAttemptSummary]:
-    """The latest 100 unfinished attempts and past results, newest first."""
-    return list(map(ExamAttemptSummary.model_validate, await attempts.list_attempts(session, user)))
+async def list_exam_attempts(
+    filters: Annotated[ExamAttemptFilter, Query()], user: PremiumUser, session: SessionDep
+) -> list[ExamAttemptSummary]:
+    """One page of unfinished attempts and past results, newest first."""
+    page = await attempts.list_attempts(session, user, filters)
+    return list(map(ExamAttemptSummary.model_validate, page))
 
 
 @router.post("/exam-attempts")

@@ -47,14 +47,37 @@ async def test_concurrent_creation_returns_one_attempt(create_attempt):
     assert len({driver.attempt["id"] for driver in drivers}) == 1
 
 
-async def test_list_is_limited_to_newest_attempts(candidate, create_attempt, monkeypatch):
-    monkeypatch.setattr("myna.exams.attempts.MAX_LISTED_ATTEMPT_COUNT", 1)
+@pytest.mark.parametrize(
+    ("params", "expected"),
+    [
+        ({}, ["ielts-2", "ielts-1"]),
+        ({"limit": 1}, ["ielts-2"]),
+        ({"examId": "ielts-1"}, ["ielts-1"]),
+    ],
+)
+async def test_list_has_newest_matching_attempts(candidate, create_attempt, params, expected):
     await create_attempt("ielts-1")
     await create_attempt("ielts-2")
 
-    attempts = (await candidate.client.get("/exam-attempts")).json()
+    attempts = (await candidate.client.get("/exam-attempts", params=params)).json()
 
-    assert [attempt["examId"] for attempt in attempts] == ["ielts-2"]
+    assert [attempt["examId"] for attempt in attempts] == expected
+
+
+async def test_list_continues_before_given_start_time(candidate, create_attempt):
+    await create_attempt("ielts-1")
+    params = {"before": (await create_attempt("ielts-2")).attempt["startedAt"]}
+
+    attempts = (await candidate.client.get("/exam-attempts", params=params)).json()
+
+    assert [attempt["examId"] for attempt in attempts] == ["ielts-1"]
+
+
+@pytest.mark.parametrize(
+    "params", [{"limit": 0}, {"limit": 101}, {"before": "2026-05-12T09:00"}, {"examId": "a\0b"}]
+)
+async def test_invalid_list_filter_is_rejected(candidate, params):
+    assert (await candidate.client.get("/exam-attempts", params=params)).status_code == 422
 
 
 async def test_deleted_attempt_is_not_listed(create_attempt):

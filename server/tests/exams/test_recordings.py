@@ -48,6 +48,14 @@ async def test_second_upload_does_not_replace_first(driver, review_first_answer)
     assert (await review_first_answer(driver))["assessments"][0]["flag"] == "silent"
 
 
+async def test_receipt_confirms_recording(driver):
+    await driver.upload_recording(SILENCE)
+
+    await driver.submit_stage()
+
+    assert driver.attempt["receipt"]["hasRecording"]
+
+
 async def test_review_links_to_recording(driver, review_first_answer):
     await driver.upload_recording(SILENCE)
 

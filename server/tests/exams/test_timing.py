@@ -59,6 +59,36 @@ async def test_answer_is_accepted_only_within_grace_period(start_attempt, delay_
         assert (await driver.save_answer(1, "True")).status_code == expected
 
 
+async def test_receipt_lists_answers_submitted_in_time(start_attempt):
+    driver = await start_attempt()
+    stage_id = driver.stage["id"]
+
+    await driver.submit_stage([{"number": 7, "values": ["wire"], "revision": 5}])
+
+    expected = {"stageId": stage_id, "revisions": {"7": 5}, "hasRecording": False}
+    assert driver.attempt["receipt"] == expected
+
+
+async def test_receipt_omits_answer_submitted_after_grace_period(start_attempt):
+    driver = await start_attempt()
+    await driver.save_answer(7, "wi", revision=4)
+
+    with driver.travel_past_deadline(seconds=31):
+        await driver.submit_stage([{"number": 7, "values": ["wire"], "revision": 5}])
+
+    assert driver.attempt["receipt"]["revisions"] == {"7": 4}
+
+
+async def test_receipt_skips_stages_that_closed_without_starting(start_attempt):
+    driver = await start_attempt("toefl-1", "writing")
+    stage_id = driver.stage["id"]
+
+    with driver.travel_past_deadline(hours=1):
+        await driver.reload_attempt()
+
+    assert driver.attempt["receipt"]["stageId"] == stage_id
+
+
 async def test_expired_section_is_scored_without_any_request(start_attempt, job_context, run_jobs):
     driver = await start_attempt()
     await driver.save_answer(7, "wire")

@@ -6,7 +6,7 @@ from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field, model_validator
+from pydantic import AwareDatetime, Field, model_validator
 
 from myna.content.exams.terms import ExamSection, ExamType
 from myna.exams.schemas.questions import ExamPart
@@ -17,6 +17,9 @@ from myna.schemas import Schema, UserText
 MAX_ANSWER_LENGTH = 10_000
 MAX_VALUE_COUNT = 20
 MAX_ANSWER_COUNT = 50
+MAX_PAGE_SIZE = 100
+
+ExamId = Annotated[UserText, Field(max_length=80)]
 
 
 class ExamSectionSummary(Schema):
@@ -42,9 +45,16 @@ class ExamAttemptState(StrEnum):
 
 
 class ExamAttemptCreate(Schema):
-    exam_id: UserText = Field(max_length=80)
+    exam_id: ExamId
     section: ExamSection | None = None
     """Null for the whole test."""
+
+
+class ExamAttemptFilter(Schema):
+    exam_id: ExamId | None = None
+    before: AwareDatetime | None = None
+    """The `startedAt` of the last attempt of the previous page."""
+    limit: int = Field(default=MAX_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 class ExamAnswer(Schema):
@@ -97,6 +107,15 @@ class ExamStageRead(Schema):
     has_recording: bool
 
 
+class ExamStageReceipt(Schema):
+    """What the server received for a closed stage. Anything newer on the device does not count."""
+
+    stage_id: UUID
+    revisions: dict[int, int]
+    """The revision of each saved answer, by question number."""
+    has_recording: bool
+
+
 class ExamAttemptSummary(Schema):
     id: UUID
     exam_id: str
@@ -119,3 +138,5 @@ class ExamAttemptRead(ExamAttemptSummary):
     """Compare deadlines with this time, not with the device's clock."""
     stage: ExamStageRead | None
     """The running or next stage. Null once the attempt is submitted."""
+    receipt: ExamStageReceipt | None
+    """For the latest stage that was started and has closed."""
