@@ -30,6 +30,10 @@ def _validate_rewrite(source: str) -> str:
     return source
 
 
+PatternSource = Annotated[Text, AfterValidator(_validate_pattern)]
+RewriteSource = Annotated[Text, AfterValidator(_validate_rewrite)]
+
+
 class ReasonsFile(RootModel[dict[ContentId, MultilingualText]]):
     """Explanations by ID, shared by the rules of all languages."""
 
@@ -74,6 +78,8 @@ class SpellingFile(ContentModel):
     capitalizes_nouns: bool = False
     joins_compounds: bool = False
     attached_suffixes: WordLines = Field(default_factory=list)
+    optional_accents: dict[Text, Text] = Field(default_factory=dict)
+    """For a plain letter, the accented one that it may stand for, as in French "gouter"."""
     similar_spellings: dict[Text, str]
     shapes: dict[Text, Text]
     accepted_words: WordLines
@@ -91,8 +97,8 @@ class Rule(ContentModel):
     kind: EditKind = EditKind.GRAMMAR
     reason: ContentId
     hint: Text | None = None
-    patterns: list[Annotated[Text, AfterValidator(_validate_rewrite)]] = Field(min_length=1)
-    unless: list[Annotated[Text, AfterValidator(_validate_pattern)]] = Field(default_factory=list)
+    patterns: list[RewriteSource] = Field(min_length=1)
+    unless: list[PatternSource] = Field(default_factory=list)
     examples: list[Example] = Field(min_length=1)
     unchanged: list[Text] = Field(default_factory=list)
 
@@ -101,12 +107,24 @@ class RulesFile(RootModel[list[Rule]]):
     """Rules in the order in which they apply."""
 
 
+class SentenceBreak(ContentModel):
+    pattern: RewriteSource
+    """`[> .]` marks where a sentence can end."""
+    example: Text
+    """Correct sentences without punctuation, which would get an edit without `pattern`."""
+
+
+class SentenceBreaksFile(RootModel[list[SentenceBreak]]):
+    """The points at which a text without punctuation may consist of two sentences."""
+
+
 @dataclass(frozen=True)
 class LanguageCorrections:
     spelling: SpellingFile
     paradigms: list[ParadigmFile]
     classes: list[ClassesFile]
     rules: list[Rule]
+    sentence_breaks: list[SentenceBreak]
 
 
 @dataclass(frozen=True)
@@ -128,20 +146,11 @@ def load_corrections(reader: ContentReader) -> CorrectionContent:
     directory = reader.directory / "corrections"
     reasons = _load_reasons(reader, directory / "reasons.json")
     shared_classes = reader.read_file(directory / "classes.json", ClassesFile)
-    languages = {}
-    for language in TargetLanguage:
-        spelling = reader.read_file(directory / language / "spelling.json", SpellingFile)
-        classes = reader.read_file(directory / language / "classes.json", ClassesFile)
-        paradigms = [
-            reader.read_file(file, ParadigmFile)
-            for file in sorted((directory / language / "words").glob("*.json"))
-        ]
-        if spelling and classes and shared_classes and all(paradigms):
-            content = LanguageCorrections(
-                spelling, list(filter(None, paradigms)), [shared_classes, classes], rules=[]
-            )
-            content.rules.extend(_load_rules(reader, directory / language, content, reasons))
-            languages[language] = content
+    languages = {
+        language: content
+        for language in TargetLanguage
+        if (content := _load_language(reader, directory / language, shared_classes, reasons))
+    }
     return CorrectionContent(reasons, languages)
 
 
@@ -154,13 +163,31 @@ def _load_reasons(reader: ContentReader, file: Path) -> dict[str, LocalizedText]
     return reasons.root
 
 
+def _load_language(
+    reader: ContentReader,
+    directory: Path,
+    shared_classes: ClassesFile | None,
+    reasons: dict[str, LocalizedText],
+) -> LanguageCorrections | None:
+    spelling = reader.read_file(directory / "spelling.json", SpellingFile)
+    own_classes = reader.read_file(directory / "classes.json", ClassesFile)
+    word_files = sorted((directory / "words").glob("*.json"))
+    paradigms = [parsed for file in word_files if (parsed := reader.read_file(file, ParadigmFile))]
+    if not (spelling and shared_classes and own_classes) or len(paradigms) < len(word_files):
+        return None
+    classes = [shared_classes, own_classes]
+    defined_names = _collect_defined_names(spelling, paradigms, classes)
+    rules = _load_rules(reader, directory, defined_names, reasons)
+    breaks = _load_sentence_breaks(reader, directory / "sentence-breaks.json", defined_names)
+    return LanguageCorrections(spelling, paradigms, classes, rules, breaks)
+
+
 def _load_rules(
     reader: ContentReader,
     directory: Path,
-    content: LanguageCorrections,
+    defined_names: set[str],
     reasons: dict[str, LocalizedText],
 ) -> list[Rule]:
-    defined_names = _collect_defined_names(content)
     rules = []
     for file in sorted((directory / "rules").glob("*.json")):
         rules_file = reader.read_file(file, RulesFile)
@@ -169,21 +196,34 @@ def _load_rules(
             if rule.reason not in reasons:
                 cause = f"reason={rule.reason!r} is not listed in reasons.json"
                 reader.add_problem(file, f"$[{index}].reason", cause)
-            elif undefined_names := _collect_used_names(rule) - defined_names:
-                cause = f"undefined tags or words: {', '.join(sorted(undefined_names))}"
-                reader.add_problem(file, f"$[{index}]", cause)
+            elif names := _collect_used_names(rule.patterns, rule.unless) - defined_names:
+                reader.add_problem(file, f"$[{index}]", _describe_undefined_names(names))
             else:
                 rules.append(rule)
     return rules
 
 
-def _collect_defined_names(content: LanguageCorrections) -> set[str]:
-    tag_lines = [
-        *content.spelling.shapes,
-        *(tags for file in content.classes for tags in file.root),
-    ]
+def _load_sentence_breaks(
+    reader: ContentReader, file: Path, defined_names: set[str]
+) -> list[SentenceBreak]:
+    breaks_file = reader.read_file(file, SentenceBreaksFile)
+    sentence_breaks = breaks_file.root if breaks_file else []
+    for index, sentence_break in enumerate(sentence_breaks):
+        if names := _collect_used_names([sentence_break.pattern], []) - defined_names:
+            reader.add_problem(file, f"$[{index}]", _describe_undefined_names(names))
+    return sentence_breaks
+
+
+def _describe_undefined_names(names: set[str]) -> str:
+    return f"undefined tags or words: {', '.join(sorted(names))}"
+
+
+def _collect_defined_names(
+    spelling: SpellingFile, paradigms: list[ParadigmFile], classes: list[ClassesFile]
+) -> set[str]:
+    tag_lines = [*spelling.shapes, *(tags for file in classes for tags in file.root)]
     lemmas = []
-    for paradigm in content.paradigms:
+    for paradigm in paradigms:
         tag_lines += [tags for columns in paradigm.rows.values() for tags in columns]
         for group in paradigm.groups:
             tag_lines.append(group.tags)
@@ -191,9 +231,10 @@ def _collect_defined_names(content: LanguageCorrections) -> set[str]:
     return {*BUILT_IN_TAGS, *split_words(tag_lines), *lemmas}
 
 
-def _collect_used_names(rule: Rule) -> set[str]:
-    rewrites = [parse_rewrite(source) for source in rule.patterns]
-    patterns = [*(rewrite.pattern for rewrite in rewrites), *map(parse_pattern, rule.unless)]
+def _collect_used_names(rewrite_sources: list[str], pattern_sources: list[str]) -> set[str]:
+    """Return the tags and `@lemmas`, without the literal words."""
+    rewrites = [parse_rewrite(source) for source in rewrite_sources]
+    patterns = [*(rewrite.pattern for rewrite in rewrites), *map(parse_pattern, pattern_sources)]
     names: set[str] = set()
     for pattern in patterns:
         for element in pattern:

@@ -1,6 +1,5 @@
 """Corrects a learner's spelling and grammar without a language model."""
 
-import re
 from functools import cache
 from itertools import pairwise
 from pathlib import Path
@@ -25,12 +24,13 @@ from myna.corrections.edits import (
 )
 from myna.corrections.grammar import GrammarChecker
 from myna.corrections.lexicon import Lexicon
+from myna.corrections.matching import Sentence
+from myna.corrections.patterns import parse_rewrite
+from myna.corrections.sentences import is_punctuated, split_at_breaks, split_sentences
 from myna.corrections.spelling import SpellChecker, strip_accents
 from myna.corrections.tags import BEFORE_NAME
 from myna.corrections.tokens import Token, Tokenizer, normalize_word
 from myna.languages import TargetLanguage
-
-_SENTENCE = re.compile(r"\S.*?(?:[.!?…](?=\s)|$)", re.MULTILINE)
 
 
 class Corrector:
@@ -52,9 +52,9 @@ class Corrector:
         """With `is_spoken`, spelling is not checked, because it is the recognizer's."""
         corrector = self._get_corrector(target_language)
         edits = [
-            edit.shift_span(sentence.start())
-            for sentence in _SENTENCE.finditer(text)
-            for edit in corrector.find_edits(sentence[0], is_spoken)
+            edit.shift_span(sentence.offset)
+            for sentence in split_sentences(text)
+            for edit in corrector.find_edits(sentence.text, is_spoken)
         ]
         return CorrectionResult(apply_edits(text, edits), edits)
 
@@ -82,8 +82,23 @@ class _SentenceCorrector:
         self._grammar_checker = GrammarChecker(
             language_content.rules, content.reasons, lexicon, self._tokenizer
         )
+        self._breaks = [parse_rewrite(item.pattern) for item in language_content.sentence_breaks]
 
     def find_edits(self, sentence: str, is_spoken: bool) -> list[Edit]:
+        edits = self._run_checkers(sentence, is_spoken)
+        if not edits or is_punctuated(sentence):
+            return edits
+        # "i like pizza last night i made one" is correct as two sentences, so an edit must be
+        # needed both when the text is read as one sentence and when it is read as several.
+        parsed = Sentence(sentence, self._tokenizer.tokenize_sentence(sentence))
+        edits_when_split = [
+            edit.shift_span(segment.offset)
+            for segment in split_at_breaks(parsed, self._breaks)
+            for edit in self._run_checkers(segment.text, is_spoken)
+        ]
+        return [edit for edit in edits if edit in edits_when_split]
+
+    def _run_checkers(self, sentence: str, is_spoken: bool) -> list[Edit]:
         buffer = EditBuffer(sentence)
         if not is_spoken:
             for edit in reversed(self._find_spelling_edits(sentence)):

@@ -32,6 +32,9 @@ class Dictionary:
             return word
         return self._lemmas.get(word) or self._lemmas.get(word.capitalize())
 
+    def requires_capital(self, word: str) -> bool:
+        return (self.get_lemma(word) or "").istitle()
+
     def get_zipf(self, word: str) -> float:
         """Return the base-10 logarithm of occurrences per billion words, or 0 if unlisted."""
         word_hash = hash(word.casefold())

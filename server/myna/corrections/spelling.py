@@ -13,6 +13,7 @@ from myna.content.corrections import LanguageCorrections, Rule, split_words
 from myna.corrections.dictionary import Dictionary
 from myna.corrections.lexicon import Lexicon
 from myna.corrections.patterns import parse_rewrite
+from myna.corrections.tags import FIRST_NAME
 from myna.corrections.tokens import Token, copy_capitalization, is_capitalized
 
 MIN_LISTED_ZIPF = 1.0
@@ -30,6 +31,8 @@ SUGGESTION_CACHE_SIZE = 10_000
 
 _COMBINING_MARK = re.compile("[\u0300-\u036f]")
 _REPEATED_LETTER = re.compile(r"(.)(?=\1)")
+# Lengthening for emphasis, as in "nooo" and "holaaa", is deliberate.
+_LENGTHENING = re.compile(r"([aeiouy])\1\1|(.)\2\2$")
 
 
 def strip_accents(word: str) -> str:
@@ -80,7 +83,9 @@ class SpellChecker:
         if listed_spelling and (not may_be_name or len(word) >= MIN_TYPO_WORD_LENGTH):
             return copy_capitalization(token.text, listed_spelling)
         suggestion = self._get_suggestion(word, may_be_name)
-        if suggestion is None or (may_be_name and not self._can_replace_name(suggestion, token)):
+        if suggestion is None or self._is_personal_name(suggestion):
+            return None
+        if may_be_name and not self._can_replace_name(suggestion, token):
             return None
         return copy_capitalization(token.text, suggestion)
 
@@ -88,6 +93,8 @@ class SpellChecker:
         unaccented = strip_accents(word)
         # An extra accent marks a loanword or a name, as in "résumé".
         if len(word) < MIN_WORD_LENGTH or self._is_known(word) or self._is_known(unaccented):
+            return None
+        if _LENGTHENING.search(unaccented) or self._omits_optional_accent(word):
             return None
         zipf = self._dictionary.get_zipf(word)
         homophones = self._words_by_sound.get(self._get_sound_key(word), [])
@@ -131,11 +138,22 @@ class SpellChecker:
             or self._dictionary.get_lemma(word) is not None
         )
 
-    def _can_replace_name(self, suggestion: str, token: Token) -> bool:
-        """Only core vocabulary is certain enough to replace a `token` that may be a name."""
-        readings = self._lexicon.get_readings(suggestion) or self._lexicon.guess_readings(
-            suggestion
+    def _omits_optional_accent(self, word: str) -> bool:
+        return any(
+            self._is_known(word[:index] + accented_letter + word[index + 1 :])
+            for index, letter in enumerate(word)
+            if (accented_letter := self._settings.optional_accents.get(letter))
         )
+
+    def _is_personal_name(self, word: str) -> bool:
+        """A name has many correct spellings, so "mateo" is not a typo for "matteo"."""
+        if readings := self._lexicon.get_readings(word):
+            return all(FIRST_NAME in reading.form.tags for reading in readings)
+        return not self._settings.capitalizes_nouns and self._dictionary.requires_capital(word)
+
+    def _can_replace_name(self, word: str, token: Token) -> bool:
+        """Only core vocabulary is certain enough to replace a `token` that may be a name."""
+        readings = self._lexicon.get_readings(word) or self._lexicon.guess_readings(word)
         return any(
             reading.lemma_keys or (token.is_initial and not is_capitalized(reading.form.text))
             for reading in readings

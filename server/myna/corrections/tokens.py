@@ -17,8 +17,9 @@ ANALYSIS_CACHE_SIZE = 2000
 
 _APOSTROPHE = re.compile("['’‘ʼ´`]")
 _LETTERS = r"[\w\u0300-\u036f]+"
-# Addresses, times and hyphenated words stay in one token, so that no rule edits a part of them.
-_TOKEN = re.compile(rf"{_LETTERS}(?:(?:{_APOSTROPHE.pattern}|[-.:/@]+){_LETTERS})*|\S")
+# Addresses, times, hyphenated words and inclusive forms such as "Student*innen" stay in one token,
+# so that no rule edits a part of them.
+_TOKEN = re.compile(rf"{_LETTERS}(?:(?:{_APOSTROPHE.pattern}|[-.:/@*·]+){_LETTERS})*|\S")
 
 
 @dataclass(frozen=True)

@@ -8,6 +8,7 @@ from myna.content.reader import ContentReader
 from myna.settings import DEFAULT_CONTENT_DIRECTORY
 
 RULES_FILE = "corrections/en/rules/99-new.json"
+BREAKS_FILE = "corrections/en/sentence-breaks.json"
 WORDS_FILE = "corrections/en/words/new.json"
 VALID_RULE = {
     "id": "new-rule",
@@ -50,6 +51,12 @@ def test_invalid_rule_is_reported_with_file_path_and_cause(list_problems, overri
     [problem] = list_problems(RULES_FILE, [VALID_RULE | overrides])
 
     assert problem.startswith(f"{RULES_FILE}: {expected}")
+
+
+def test_sentence_break_with_an_undefined_tag_is_reported(list_problems):
+    problems = list_problems(BREAKS_FILE, [{"pattern": "VREB [> .] WORD", "example": "go on"}])
+
+    assert problems == [f"{BREAKS_FILE}: $[0]: undefined tags or words: VREB"]
 
 
 def test_wrong_cell_count_is_reported(list_problems):

@@ -72,6 +72,7 @@ def test_removed_comma_leaves_a_space(correct_text):
         ("de", "Die Strasse ist gross."),
         ("es", "Vos tenés razón, acá juego fútbol en la mañana."),
         ("fr", "J'ai septante ans."),
+        ("fr", "Le gouter a brulé."),
         ("pt", "Tu estás a ver o autocarro da equipa?"),
     ],
 )
@@ -86,6 +87,7 @@ def test_other_standard_varieties_are_not_corrected(correct_text, language, text
         ("de", "Das ist Frau Schuhle."),
         ("es", "Soy de El Salvador."),
         ("fr", "Il parle de Le Corbusier."),
+        ("it", "mio figlio mateo dorme"),
     ],
 )
 def test_names_are_not_corrected(correct_text, language, text):
@@ -99,8 +101,8 @@ def test_agreement_is_not_corrected_when_another_reading_fits(correct_text):
 @pytest.mark.parametrize(
     "text",
     [
-        "Lei è sicuro?",
-        "Lei è proprio sicuro?",
+        "Lei è stanco.",
+        "Oggi lei è arrivato presto.",
         "Lei non è mai contento?",
         "lei è sicuro",
         "lei è già stato a roma",
@@ -113,8 +115,38 @@ def test_italian_formal_address_to_a_man_is_not_corrected(correct_text, text):
     assert correct_text("it", text).edits == []
 
 
-def test_italian_statement_about_a_woman_is_corrected(correct_text):
-    assert correct_text("it", "Lei è andato a casa.").fixed_text == "Lei è andata a casa."
+@pytest.mark.parametrize(
+    ("language", "text"),
+    [
+        ("de", "Ich danke Ihnen für Ihren Brief."),
+        ("es", "Usted está cansada."),
+        ("fr", "Vous êtes arrivée tôt."),
+        ("pt", "Você é muito simpático."),
+    ],
+)
+def test_polite_form_is_not_corrected(correct_text, language, text):
+    assert correct_text(language, text).edits == []
+
+
+@pytest.mark.parametrize(("language", "text"), [("en", "Nooo, never."), ("es", "Síii, claro.")])
+def test_lengthened_word_is_not_a_misspelling(correct_text, language, text):
+    assert correct_text(language, text).edits == []
+
+
+def test_inclusive_form_is_one_word(correct_text):
+    assert correct_text("de", "Die Student*innen lernen.").edits == []
+
+
+def test_mistake_beside_a_possible_sentence_break_is_corrected(correct_text):
+    result = correct_text("en", "i like pizza last night i buyed one")
+
+    assert result.fixed_text == "i like pizza last night i bought one"
+
+
+def test_punctuated_sentence_is_not_split(correct_text):
+    result = correct_text("en", "I don't know what do you think.")
+
+    assert result.fixed_text == "I don't know what you think."
 
 
 def test_curly_apostrophe_matches_like_a_straight_one(correct_text):
