@@ -86,6 +86,7 @@ export function buildExamAttempt(overrides: Partial<ExamAttemptRead> = {}): Exam
     result: null,
     serverTime: STAGE_START_TIME,
     stage: buildExamStage(),
+    receipt: null,
     ...overrides,
   };
 }

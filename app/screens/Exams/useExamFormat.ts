@@ -1,7 +1,9 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import { sumBy } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 
 import type { ExamRead, ExamSectionSummary } from '@/api/generated';
+import { type ExamQuestion, formatQuestionNumber } from '@/domain/examQuestions';
 import { useLocalization } from '@/hooks/useLocalization';
 
 interface ExamFormat {
@@ -10,6 +12,8 @@ interface ExamFormat {
   formatBand: (band: number | null) => string;
   formatDay: (time: string) => string;
   formatMinutes: (minutes: number) => string;
+  /** Returns "Question 7" or "Questions 21–22". */
+  formatQuestionTitle: (question: ExamQuestion) => string;
   /** Returns "4 sections · 2 h 43 min". */
   formatLength: (sections: ExamSectionSummary[]) => string;
 }
@@ -30,8 +34,17 @@ export function useExamFormat(): ExamFormat {
       band === null
         ? '–'
         : formatNumber(band, { minimumFractionDigits: 1, maximumFractionDigits: 1 }),
-    formatDay: (time) => formatDate(new Date(time), { day: 'numeric', month: 'long' }),
+    formatDay: (time) =>
+      formatDate(new Date(time), {
+        day: 'numeric',
+        month: 'long',
+        year: isThisYear(time) ? undefined : 'numeric',
+      }),
     formatMinutes,
+    formatQuestionTitle: (question) =>
+      question.number === question.lastNumber
+        ? t('exams.stage.question', { number: question.number })
+        : `${t('exams.stage.questions')} ${formatQuestionNumber(question)}`,
     formatLength(sections) {
       const duration = formatMinutes(sumBy(sections, ({ minutes }) => minutes));
       return `${t('exams.sectionCount', { count: sections.length })} · ${duration}`;

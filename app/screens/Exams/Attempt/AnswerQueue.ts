@@ -31,6 +31,7 @@ export class AnswerQueue {
   private acknowledgedAnswers: AnswersByNumber;
   private timeout: ReturnType<typeof setTimeout> | undefined;
   private isRunning = false;
+  private isLocked = false;
 
   constructor(private readonly options: AnswerQueueOptions) {
     this.acknowledgedAnswers = mergeAnswers(options.serverAnswers);
@@ -50,6 +51,7 @@ export class AnswerQueue {
   }
 
   saveAnswer(number: number, values: string[]): void {
+    if (this.isLocked) return;
     const { answers: previousAnswers } = this.store.getState();
     // A timestamp orders the changes of two devices, and the increment survives a clock change.
     const revision = Math.max(Date.now(), (previousAnswers[number]?.revision ?? 0) + 1);
@@ -57,6 +59,11 @@ export class AnswerQueue {
     this.store.setState({ answers });
     this.options.storeAnswers(Object.values(answers));
     this.scheduleRequest(SEND_DELAY_MS);
+  }
+
+  /** Ignores further changes, which a submission that is in flight could not include. */
+  lockAnswers(): void {
+    this.isLocked = true;
   }
 
   listUnsentAnswers(): ExamAnswer[] {

@@ -148,10 +148,10 @@ export function DirectionsPage({ attempt, stage }: DirectionsPageProps): ReactNo
         <Button label={t('exams.start')} isLoading={request.isPending} onPress={startStage} />
       }
     >
+      <StageLength attempt={attempt} stage={stage} />
       <LabeledBlock label={stage.title} color="brand">
         <Text>{stage.directions}</Text>
       </LabeledBlock>
-      <StageLength attempt={attempt} stage={stage} />
       {hasAudio(stage) && (
         <ListGroup>
           <ListRow

@@ -1,8 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ExamSection } from '@/api/generated';
+import type { ExamAttemptRead, ExamSection } from '@/api/generated';
 import { ExitConfirmation } from '@/components/ExitConfirmation';
 import { QueryFallback } from '@/components/states/QueryStates';
 import { recordActivity } from '@/database/activities';
@@ -10,14 +10,14 @@ import { Page } from '@/design-system';
 import { findRecordingQuestion } from '@/domain/examQuestions';
 import { getRunningStage } from '@/domain/examTiming';
 import { useDatabase, useLocalMutation } from '@/hooks/useDatabase';
-import { showErrorToast } from '@/i18n/errorMessages';
 import type { ScreenProps } from '@/navigators/types';
 import { useServices } from '@/services/context';
 
 import { ExamFallback } from '../ExamFallback';
 import { useAttemptQuery } from './attemptQuery';
 import { DirectionsPage } from './DirectionsPage';
-import { clearDraft, loadDraft } from './drafts';
+import { loadDraft } from './drafts';
+import { LateAnswersSheet } from './LateAnswersSheet';
 import { SpeakingStage } from './SpeakingStage';
 import { StageHeader } from './StageHeader';
 import type { StageProps } from './stageProps';
@@ -66,25 +66,13 @@ function StagePage({ attempt, stage }: Omit<StageProps, 'draft'>): ReactNode {
   return question ? <SpeakingStage {...props} question={question} /> : <WrittenStage {...props} />;
 }
 
-export function ExamAttemptScreen({ route }: ScreenProps<'ExamAttempt'>): ReactNode {
-  const { attemptId } = route.params;
+interface AttemptPageProps {
+  attempt: ExamAttemptRead;
+  query: UseQueryResult<ExamAttemptRead>;
+}
+
+function AttemptPage({ attempt, query }: AttemptPageProps): ReactNode {
   const { t } = useTranslation();
-  const { keepAwake } = useServices();
-  const database = useDatabase();
-  const query = useAttemptQuery(attemptId);
-  const attempt = query.data;
-  const state = attempt?.state;
-  useSectionActivities(attemptId, attempt?.finishedSections);
-
-  useEffect(() => {
-    if (state === 'inProgress') return keepAwake.acquireLock('mockTest');
-  }, [keepAwake, state]);
-
-  useEffect(() => {
-    if (state && state !== 'inProgress') clearDraft(database, attemptId).catch(showErrorToast);
-  }, [attemptId, database, state]);
-
-  if (!attempt) return <ExamFallback query={query} />;
   if (attempt.result) return <ResultPage attempt={attempt} result={attempt.result} />;
   if (!attempt.stage)
     return query.error ? <ExamFallback query={query} /> : <ScoringPage attempt={attempt} />;
@@ -101,6 +89,27 @@ export function ExamAttemptScreen({ route }: ScreenProps<'ExamAttempt'>): ReactN
         message={t('exams.exit.message')}
         confirmLabel={t('questions.exit.confirm')}
       />
+    </>
+  );
+}
+
+export function ExamAttemptScreen({ route }: ScreenProps<'ExamAttempt'>): ReactNode {
+  const { attemptId } = route.params;
+  const { keepAwake } = useServices();
+  const query = useAttemptQuery(attemptId);
+  const attempt = query.data;
+  const isInProgress = attempt?.state === 'inProgress';
+  useSectionActivities(attemptId, attempt?.finishedSections);
+
+  useEffect(() => {
+    if (isInProgress) return keepAwake.acquireLock('mockTest');
+  }, [isInProgress, keepAwake]);
+
+  if (!attempt) return <ExamFallback query={query} />;
+  return (
+    <>
+      <AttemptPage attempt={attempt} query={query} />
+      <LateAnswersSheet attempt={attempt} />
     </>
   );
 }

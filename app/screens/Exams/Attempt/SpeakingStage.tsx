@@ -140,7 +140,7 @@ export function SpeakingStage({
             fraction={remainingSeconds / phaseSeconds}
             size={148}
           >
-            <Text variant="title" maxFontSizeMultiplier={1.2} style={styles.time}>
+            <Text variant="title" style={styles.time}>
               {formatDuration(remainingSeconds)}
             </Text>
           </ProgressRing>

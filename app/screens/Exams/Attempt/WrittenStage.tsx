@@ -42,9 +42,11 @@ function WrittenStageHeader({
 export function WrittenStage(props: StageProps): ReactNode {
   const { stage } = props;
   const queue = useAnswerQueue(props);
-  const submission = useStageSubmission(stage, () =>
-    submitExamStage({ path: { stageId: stage.id }, body: { answers: queue.listUnsentAnswers() } }),
-  );
+  const submission = useStageSubmission(stage, () => {
+    queue.lockAnswers();
+    const answers = queue.listUnsentAnswers();
+    return submitExamStage({ path: { stageId: stage.id }, body: { answers } });
+  });
   if (submission.error)
     return <SubmissionFailure header={<StageHeader {...props} />} submission={submission} />;
 

@@ -1,6 +1,6 @@
 import { range } from 'es-toolkit';
 
-import type { ExamAnswer } from '@/api/generated';
+import type { ExamAnswer, ExamStageReceipt } from '@/api/generated';
 import { getDocument, saveDocument } from '@/database/documents';
 import type { LocalDatabase } from '@/database/LocalDatabase';
 import type { Samples } from '@/domain/audio';
@@ -35,12 +35,41 @@ export function saveDraft(
   attemptId: string,
   draft: StageDraft | null,
 ): Promise<void> {
-  // `write` would rerun every local query on each keystroke, and one statement needs no transaction.
-  return database.read((connection) => saveDocument(connection, getDraftKey(attemptId), draft));
+  // Notifying the listeners would rerun every local query on each keystroke.
+  return database.write((connection) => saveDocument(connection, getDraftKey(attemptId), draft), {
+    isSilent: true,
+  });
 }
 
 export function clearDraft(database: LocalDatabase, attemptId: string): Promise<void> {
   return saveDraft(database, attemptId, null);
+}
+
+/** Removes and returns the draft, unless it belongs to `currentStageId`. */
+export function removeClosedDraft(
+  database: LocalDatabase,
+  attemptId: string,
+  currentStageId: string | undefined,
+): Promise<StageDraft | null> {
+  const key = getDraftKey(attemptId);
+  return database.write(
+    async (connection) => {
+      const draft = await getDocument<StageDraft>(connection, key);
+      if (!draft || draft.stageId === currentStageId) return null;
+      await saveDocument(connection, key, null);
+      return draft;
+    },
+    { isSilent: true },
+  );
+}
+
+/** Counts the answers of `draft` whose latest version the server did not receive. */
+export function countLateAnswers(draft: StageDraft, receipt: ExamStageReceipt): number {
+  const { stageId, answers = [], recordingBase64 } = draft;
+  if (stageId !== receipt.stageId) return 0;
+  if (recordingBase64) return receipt.hasRecording ? 0 : 1;
+  return answers.filter(({ number, revision }) => revision > (receipt.revisions[number] ?? 0))
+    .length;
 }
 
 export function encodeSamples({ buffer, byteOffset, byteLength }: Samples): string {

@@ -56,7 +56,7 @@ export function useAnswerRecording({ attempt, stage, draft }: StageProps): Answe
         }),
       );
     } catch (error) {
-      // An upload that is too late must not block the remaining questions.
+      // A late upload must not block the remaining questions. LateAnswersSheet reports it.
       if (!isStageClosedError(error)) throw error;
     }
   }

@@ -4,21 +4,18 @@ import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { deleteExamAttempt, type ExamAttemptSummary } from '@/api/generated';
+import { deleteExamAttempt } from '@/api/generated';
 import { ConfirmSheet } from '@/components/Sheet';
-import { IconButton, ListGroup } from '@/design-system';
+import { Button, IconButton, ListGroup } from '@/design-system';
 import { useDatabase } from '@/hooks/useDatabase';
 import { showErrorToast } from '@/i18n/errorMessages';
 
 import { AttemptRow } from './AttemptRow';
+import type { AttemptHistoryQuery } from './useAttemptHistory';
 import { clearDraft } from '../Attempt/drafts';
 
-interface AttemptHistoryProps {
-  attempts: ExamAttemptSummary[];
-  onDelete: () => unknown;
-}
-
-export function AttemptHistory({ attempts, onDelete }: AttemptHistoryProps): ReactNode {
+export function AttemptHistory({ query }: { query: AttemptHistoryQuery }): ReactNode {
+  const { data: attempts = [] } = query;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const database = useDatabase();
@@ -27,7 +24,7 @@ export function AttemptHistory({ attempts, onDelete }: AttemptHistoryProps): Rea
     async mutationFn(attemptId: string) {
       await deleteExamAttempt({ path: { attemptId } });
       await clearDraft(database, attemptId);
-      await onDelete();
+      await query.refetch();
     },
     onSuccess: () => setSelectedId(null),
     onError: showErrorToast,
@@ -51,6 +48,15 @@ export function AttemptHistory({ attempts, onDelete }: AttemptHistoryProps): Rea
               onPress={() => navigation.navigate('ExamAttempt', { attemptId: attempt.id })}
             />
           ))}
+          {query.hasNextPage && (
+            <Button
+              variant="text"
+              size="medium"
+              label={t('exams.tests.showOlder')}
+              isLoading={query.isFetchingNextPage}
+              onPress={() => query.fetchNextPage({ throwOnError: true }).catch(showErrorToast)}
+            />
+          )}
         </ListGroup>
       )}
       <ConfirmSheet

@@ -1,15 +1,26 @@
+import playIcon from '@iconify-icons/fluent/play-24-filled';
 import timerIcon from '@iconify-icons/fluent/timer-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ExamAttemptSummary, ExamRead } from '@/api/generated';
-import { Button, ListRow } from '@/design-system';
+import { Button, IconButton, ListRow } from '@/design-system';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { Avatar } from '../Avatar';
 import { useExamFormat } from '../useExamFormat';
 import { AttemptRow } from './AttemptRow';
+
+function RowButton(props: { label: string; onPress: () => void }): ReactNode {
+  const isNarrowWindow = useIsNarrowWindow();
+  return isNarrowWindow ? (
+    <IconButton variant="brand" icon={playIcon} {...props} />
+  ) : (
+    <Button size="small" {...props} />
+  );
+}
 
 interface MockTestRowProps {
   exam: ExamRead;
@@ -33,9 +44,7 @@ export function MockTestRow({ exam, attempts, isRecommended }: MockTestRowProps)
         title={title}
         subtitle={formatLength(exam.sections)}
         trailing={
-          isRecommended ? (
-            <Button size="small" label={t('exams.start')} onPress={openTest} />
-          ) : undefined
+          isRecommended ? <RowButton label={t('exams.start')} onPress={openTest} /> : undefined
         }
         onPress={openTest}
       />
@@ -43,8 +52,7 @@ export function MockTestRow({ exam, attempts, isRecommended }: MockTestRowProps)
   }
 
   const resumeButton = (
-    <Button
-      size="small"
+    <RowButton
       label={t('exams.resume')}
       onPress={() => navigation.navigate('ExamAttempt', { attemptId: attempt.id })}
     />

@@ -15,6 +15,7 @@ import { ExamFallback } from '../ExamFallback';
 import { SectionTile } from '../sections';
 import { useExamFormat } from '../useExamFormat';
 import { AttemptHistory } from './AttemptHistory';
+import { useAttemptHistory } from './useAttemptHistory';
 import { useMockTests } from './useMockTests';
 
 export function MockTestScreen({ navigation, route }: ScreenProps<'MockTest'>): ReactNode {
@@ -23,11 +24,13 @@ export function MockTestScreen({ navigation, route }: ScreenProps<'MockTest'>): 
   const { localizeText } = useLocalization();
   const { formatLength, formatMinutes } = useExamFormat();
   const query = useMockTests();
+  const historyQuery = useAttemptHistory(examId);
   const [selectedSection, setSelectedSection] = useState(route.params.section ?? null);
   const creation = useMutation({ ...createExamAttemptMutation(), onError: showErrorToast });
 
   const exam = query.data?.exams.find(({ id }) => id === examId);
-  if (!query.data || !exam) return <ExamFallback query={query} />;
+  if (!exam) return <ExamFallback query={query} />;
+  if (!historyQuery.data) return <ExamFallback query={historyQuery} />;
 
   function openAttempt(): void {
     creation.mutate(
@@ -49,10 +52,7 @@ export function MockTestScreen({ navigation, route }: ScreenProps<'MockTest'>): 
         />
       }
     >
-      <AttemptHistory
-        attempts={query.data.attempts.filter((attempt) => attempt.examId === examId)}
-        onDelete={query.refetch}
-      />
+      <AttemptHistory query={historyQuery} />
       <Column gap="sm">
         <Text role="heading" variant="section">
           {t('exams.tests.question')}

@@ -11,7 +11,12 @@ import type { QueryState } from '@/hooks/useCachedQuery';
 
 const SCORING_POLL_INTERVAL_MS = 5000;
 
-/** The tests, and the learner's attempts from newest to oldest. Refetched on returning to a screen. */
+/** A list is polled while one of its attempts is being scored. */
+export function getPollIntervalMs(attempts: ExamAttemptSummary[] = []): number | false {
+  return attempts.some(({ state }) => state === 'submitted') && SCORING_POLL_INTERVAL_MS;
+}
+
+/** The tests, and the learner's latest attempts, newest first. Refetched on returning to a screen. */
 export function useMockTests(): QueryState<{ exams: ExamRead[]; attempts: ExamAttemptSummary[] }> {
   const { data, error, refetch } = useQuery({
     queryKey: ['mockTests'],
@@ -23,9 +28,7 @@ export function useMockTests(): QueryState<{ exams: ExamRead[]; attempts: ExamAt
       return { exams: exams.data, attempts: attempts.data };
     },
     enabled: useIsFocused(),
-    refetchInterval: (query) =>
-      query.state.data?.attempts.some(({ state }) => state === 'submitted') &&
-      SCORING_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => getPollIntervalMs(state.data?.attempts),
   });
   // A cached list would offer tests that cannot start offline or without premium.
   return { data: error ? undefined : data, error, refetch };

@@ -27,7 +27,6 @@ export function ResultHero({
           <>
             <CountUp
               variant="display"
-              maxFontSizeMultiplier={1}
               value={total * 2}
               formatValue={(halfBands) => formatBand(halfBands / 2)}
             />

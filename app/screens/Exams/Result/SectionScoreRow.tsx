@@ -25,7 +25,7 @@ export function SectionScoreRow({ score, maxBand, onPress }: SectionScoreRowProp
       <Row gap="sm">
         <SectionTile section={section} />
         <Column flex={1} gap="xxs">
-          <Row gap="xs">
+          <Row gap="sm">
             <Text weight="semibold" style={{ flex: 1 }}>
               {name}
             </Text>

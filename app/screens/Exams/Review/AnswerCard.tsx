@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import type { ExamAssessment } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { Badge, Card, Row, Text } from '@/design-system';
-import { formatQuestionNumber } from '@/domain/examQuestions';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { CriterionBars } from '../CriterionBars';
 import { LabeledBlock } from '../LabeledBlock';
+import { useExamFormat } from '../useExamFormat';
 import { CompletionAnswer, KeyedAnswer, RecordedAnswer } from './AnswerDetails';
 import { EssayAnswer } from './EssayAnswer';
 import type { ReviewedAnswer } from './reviewRows';
@@ -50,13 +50,14 @@ function AnswerBody({ question, assessment, recordingUrl }: ReviewedAnswer): Rea
 
 export function AnswerCard(answer: ReviewedAnswer): ReactNode {
   const { t } = useTranslation();
+  const { formatQuestionTitle } = useExamFormat();
   const { question, assessment } = answer;
   const { flag, criteria, feedback, explanation } = assessment;
   return (
     <Card gap="sm">
       <Row gap="xs" justify="space-between">
         <Text role="heading" weight="bold">
-          {t('exams.stage.question', { number: formatQuestionNumber(question) })}
+          {formatQuestionTitle(question)}
         </Text>
         <ScoreBadge assessment={assessment} />
       </Row>

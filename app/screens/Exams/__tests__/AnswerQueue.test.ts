@@ -94,3 +94,13 @@ it('sends nothing after it is stopped', async () => {
 
   expect(sendAnswers).not.toHaveBeenCalled();
 });
+
+it('ignores a change after the answers are locked', () => {
+  const { queue } = startQueue();
+  queue.saveAnswer(1, ['wire']);
+
+  queue.lockAnswers();
+  queue.saveAnswer(1, ['wires']);
+
+  expect(queue.listUnsentAnswers()).toMatchObject([{ values: ['wire'] }]);
+});

@@ -4,7 +4,7 @@ import type { ExamAttemptRead, ExamResult } from '@/api/generated';
 import { saveDocument } from '@/database/documents';
 import { listRecords } from '@/database/records';
 import { SAMPLE_RATE } from '@/domain/audio';
-import { apiMock, getRequestBodies } from '@testing/apiMock';
+import { apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import {
   buildExamAttempt,
   buildExamPart,
@@ -120,6 +120,34 @@ describe('a written stage', () => {
     expect(field.props).toMatchObject({ autoCorrect: false, spellCheck: false });
   });
 
+  it('offers a long list of options in a sheet and submits the chosen one', async () => {
+    const options = ['Cost', 'Floods', 'History', 'Limits', 'Safety', 'Wildlife'];
+    const part = buildExamPart([
+      { type: 'choice', number: 1, lastNumber: 1, prompt: 'Paragraph A', options },
+    ]);
+    await renderAttempt({ stage: buildExamStage({ parts: [part] }) });
+
+    await pressTexts('Choose an answer', 'Safety', 'Review and submit', 'Submit answers');
+    await screen.findByText('Scoring your test');
+
+    expect(getRequestBodies(SUBMIT_PATH)).toMatchObject([{ answers: [{ values: ['Safety'] }] }]);
+  });
+
+  it('replaces the oldest choice of a "choose two" question with a third one', async () => {
+    const options = ['Bus', 'Tram', 'Ferry'];
+    const part = buildExamPart([
+      { type: 'selection', number: 1, lastNumber: 2, prompt: 'Which?', options, selectionCount: 2 },
+    ]);
+    await renderAttempt({ stage: buildExamStage({ parts: [part], lastNumber: 2 }) });
+
+    await pressTexts(...options, 'Review and submit', 'Submit answers');
+    await screen.findByText('Scoring your test');
+
+    expect(getRequestBodies(SUBMIT_PATH)).toMatchObject([
+      { answers: [{ values: ['Tram', 'Ferry'] }] },
+    ]);
+  });
+
   it('joins a recording at its current position after a restart', async () => {
     const part = buildExamPart([], {
       audio: { url: '/media/part.mp3', offsetSeconds: 60, durationSeconds: 300 },
@@ -180,6 +208,49 @@ describe('a speaking stage', () => {
     await pressTexts('Finish without speaking');
 
     expect(await screen.findByText('Scoring your test')).toBeOnTheScreen();
+  });
+});
+
+describe('work that reaches the server too late', () => {
+  const receipt = { stageId: 'stage', revisions: {}, hasRecording: false };
+  const answers = [1, 2].map((number) => ({ number, values: ['False'], revision: 1 }));
+  const closedAttempt = { ...submittedAttempt, receipt };
+
+  beforeEach(() => {
+    apiMock.onPost(SUBMIT_PATH).reply(200, closedAttempt);
+  });
+
+  it('is reported after a late submission', async () => {
+    await renderAttempt();
+
+    await pressTexts('True', 'Review and submit', 'Submit answers');
+
+    expect(await screen.findByText(/^Your latest work on 1 question /)).toBeOnTheScreen();
+  });
+
+  it('is reported after a restart', async () => {
+    await restartWithDraft({ stageId: 'stage', answers }, closedAttempt);
+
+    expect(await screen.findByText(/^Your latest work on 2 questions /)).toBeOnTheScreen();
+  });
+
+  it('is reported after a rejected upload', async () => {
+    apiMock
+      .onPut('/exam-stages/stage/recording')
+      .reply(409, buildErrorResponse('exam_stage_not_open'));
+    const draft = { stageId: 'stage', recordingBase64: encodeSamples(Int16Array.of(1)) };
+
+    await restartWithDraft(draft, { stage: buildSpeakingStage(), serverTime: getServerTime(200) });
+
+    expect(await screen.findByText(/^Your latest work on 1 question /)).toBeOnTheScreen();
+  });
+
+  it('is removed from the device, so that it is reported once', async () => {
+    const { database } = await restartWithDraft({ stageId: 'stage', answers }, closedAttempt);
+
+    await screen.findByText('Handed in too late');
+
+    expect(await loadDraft(database, 'attempt', 'stage')).toEqual({ stageId: 'stage' });
   });
 });
 

@@ -35,6 +35,8 @@ export function QuestionList({ part, queue, scrollTarget }: QuestionListProps): 
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       bottomOffset={KEYBOARD_OFFSET}
+      // A long essay fills the screen, and iOS has no key that closes a multiline keyboard.
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       showsVerticalScrollIndicator={false}
       style={styles.list}
