@@ -1,4 +1,9 @@
-import { deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY,
+} from 'expo-secure-store';
 import Storage from 'expo-sqlite/kv-store';
 import type { StateStorage } from 'zustand/middleware';
 
@@ -8,6 +13,8 @@ export const nativeKeyValueStorage: KeyValueStorage = Storage;
 
 export const nativeKeychain: KeyValueStorage = {
   getItem: getItemAsync,
-  setItem: setItemAsync,
+  // With this option, an iOS backup does not carry the session token to another device.
+  setItem: (key, value) =>
+    setItemAsync(key, value, { keychainAccessible: WHEN_UNLOCKED_THIS_DEVICE_ONLY }),
   removeItem: deleteItemAsync,
 };

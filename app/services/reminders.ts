@@ -19,7 +19,9 @@ export const nativeReminders: Reminders = {
       name: i18n.t('settings.reminder.title'),
       importance: Notifications.AndroidImportance.DEFAULT,
     });
-    return (await Notifications.requestPermissionsAsync()).granted;
+    // The default request includes the badge, which the app never sets.
+    const request = { ios: { allowAlert: true, allowSound: true } };
+    return (await Notifications.requestPermissionsAsync(request)).granted;
   },
 
   async schedule(time) {
