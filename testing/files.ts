@@ -13,6 +13,7 @@ export function createInMemoryFiles(): Files & { contentsByPath: Map<string, str
     },
     readText: async (path) => contentsByPath.get(path) ?? '',
     writeBase64: async (path, base64) => void contentsByPath.set(path, base64),
+    hasFile: async (path) => contentsByPath.has(path),
     getUri: async (path) => `file:///${path}`,
     listDirectory: async (path) => listEntryNames([...contentsByPath.keys()], path),
     async deleteDirectory(path) {

@@ -53,6 +53,20 @@ export async function requeueInterruptedDownloads(connection: SqlConnection): Pr
   );
 }
 
+/** Forgets an installed pack and queues its module again. */
+export async function requeueMissingPack(
+  connection: SqlConnection,
+  moduleId: string,
+): Promise<void> {
+  await connection.runAsync(
+    `UPDATE downloads SET state = 'queued', local_path = NULL, version = NULL, size_bytes = 0
+     WHERE module_id = ?`,
+    [moduleId],
+  );
+  // The lessons stay, because they open offline without their audio too.
+  await connection.runAsync('DELETE FROM downloaded_clips WHERE module_id = ?', [moduleId]);
+}
+
 /** Replaces the installed pack, unless the download was canceled in the meantime. */
 export async function installPack(connection: SqlConnection, pack: ExtractedPack): Promise<void> {
   const { changes } = await connection.runAsync(

@@ -5,6 +5,7 @@ export interface Files {
   downloadFile(url: string, path: string, options: DownloadOptions): Promise<void>;
   readText(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
+  hasFile(path: string): Promise<boolean>;
   /** Returns a URI that an audio player can open. */
   getUri(path: string): Promise<string>;
   /** Returns the names of the entries, or none when the directory does not exist. */
@@ -25,6 +26,7 @@ export const nativeFiles: Files = {
   },
   readText: (path) => new File(Paths.document, path).text(),
   writeBase64: async (path, base64) => prepareFile(path).write(base64, { encoding: 'base64' }),
+  hasFile: async (path) => new File(Paths.document, path).exists,
   getUri: async (path) => new File(Paths.document, path).uri,
   async listDirectory(path) {
     const directory = new Directory(Paths.document, path);

@@ -18,13 +18,13 @@ import { useSessionStore } from '@/stores/session';
 import { requestSync } from '@/stores/sync';
 import { showToast } from '@/stores/toast';
 
-import { deleteUnusedPacks, downloadPack } from './packFiles';
+import { deleteUnusedPacks, downloadPack, requeueMissingPacks } from './packFiles';
 
 /** Downloads one account's packs, one at a time. The queue is in SQLite, so it survives a restart. */
 export class DownloadQueue {
   private isRunning = false;
   private activeDownload: { moduleId: string; controller: AbortController } | null = null;
-  private lastRun = Promise.resolve();
+  private lastTask = Promise.resolve();
 
   constructor(
     private readonly files: Files,
@@ -44,6 +44,7 @@ export class DownloadQueue {
       useSessionStore.subscribe(({ token }) => token === null && stopProcessing()),
     ];
     this.isRunning = true;
+    void this.appendTask(() => requeueMissingPacks(this.files, this.database));
     void this.processQueue();
     return stopProcessing;
   }
@@ -67,13 +68,15 @@ export class DownloadQueue {
 
   /** Runs after all earlier calls, and resolves when nothing is left to do. */
   processQueue(): Promise<void> {
-    this.lastRun = this.lastRun
-      .then(() => this.downloadQueuedPacks())
-      .catch((error) => {
-        // After account deletion, the database rejects every operation.
-        if (this.isRunning) showErrorToast(error);
-      });
-    return this.lastRun;
+    return this.appendTask(() => this.downloadQueuedPacks());
+  }
+
+  private appendTask(task: () => Promise<void>): Promise<void> {
+    this.lastTask = this.lastTask.then(task).catch((error) => {
+      // After account deletion, the database rejects every operation.
+      if (this.isRunning) showErrorToast(error);
+    });
+    return this.lastTask;
   }
 
   private abortDownload(moduleId: string): void {

@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { REQUEST_TIMEOUT_MS, resolveApiUrl } from '@/api/client';
 import type { ModuleRead, Pack } from '@/api/generated';
-import { type ExtractedPack, listDownloads } from '@/database/downloads';
+import { type ExtractedPack, listDownloads, requeueMissingPack } from '@/database/downloads';
 import type { LocalDatabase } from '@/database/LocalDatabase';
 import type { Files } from '@/services/files';
 import { useDownloadProgressStore } from '@/stores/downloadProgress';
@@ -13,6 +13,11 @@ const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
 function getPacksDirectory(userId: string): string {
   return `${userId}/packs`;
+}
+
+async function listPackPaths(files: Files, userId: string): Promise<string[]> {
+  const directory = getPacksDirectory(userId);
+  return (await files.listDirectory(directory)).map((name) => `${directory}/${name}`);
 }
 
 /** The timeout restarts on each progress event, so a slow transfer fails only when it stalls. */
@@ -85,12 +90,19 @@ export async function downloadPack(
   }
 }
 
+/** Queues each installed pack again whose directory no longer exists. */
+export async function requeueMissingPacks(files: Files, database: LocalDatabase): Promise<void> {
+  const existingPaths = await listPackPaths(files, database.userId);
+  for (const { module, localPath } of await database.read(listDownloads)) {
+    if (localPath !== null && !existingPaths.includes(localPath))
+      await database.write((connection) => requeueMissingPack(connection, module.id));
+  }
+}
+
 /** Deletes replaced, removed and partial packs. Must not run during a download. */
 export async function deleteUnusedPacks(files: Files, database: LocalDatabase): Promise<void> {
-  const directory = getPacksDirectory(database.userId);
   const usedPaths = (await database.read(listDownloads)).map(({ localPath }) => localPath);
-  for (const name of await files.listDirectory(directory)) {
-    const path = `${directory}/${name}`;
+  for (const path of await listPackPaths(files, database.userId)) {
     if (!usedPaths.includes(path)) await files.deleteDirectory(path);
   }
 }

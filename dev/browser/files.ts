@@ -45,6 +45,7 @@ export const browserFiles: Files = {
   readText: async (path) => (await readFile(path)).text(),
   writeBase64: async (path, base64) =>
     writeFile(path, await fetch(`data:audio/mpeg;base64,${base64}`)),
+  hasFile: async (path) => (await caches.match(`/${path}`)) !== undefined,
   getUri: async (path) => URL.createObjectURL(await (await readFile(path)).blob()),
   listDirectory: async (path) => listEntryNames(await listFilePaths(), path),
   async deleteDirectory(path) {

@@ -36,6 +36,15 @@ it('deletes a directory with its contents and keeps its siblings', async () => {
   expect(await nativeFiles.listDirectory('user/packs')).toEqual(['ab']);
 });
 
+it.each([
+  ['user/0.mp3', true],
+  ['user/1.mp3', false],
+])('reports that %s exists: %s', async (path, expected) => {
+  await nativeFiles.writeBase64('user/0.mp3', '');
+
+  expect(await nativeFiles.hasFile(path)).toBe(expected);
+});
+
 it('lists a missing directory as empty', async () => {
   expect(await nativeFiles.listDirectory('user/packs')).toEqual([]);
 });

@@ -258,6 +258,25 @@ describe('with an installed pack', () => {
     expect(await getDeviceState()).toEqual(buildDeviceState('queued', 1));
   });
 
+  it('downloads it again when its files are missing at launch', async () => {
+    endSession();
+    files.contentsByPath.clear();
+
+    await startQueue();
+
+    expect(await getDeviceState()).toEqual(buildDeviceState('ready', 1));
+  });
+
+  it('shows it as queued when its files are missing at an offline launch', async () => {
+    endSession();
+    files.contentsByPath.clear();
+    onlineManager.setOnline(false);
+
+    await startQueue();
+
+    expect(await getDeviceState()).toEqual({ ...EMPTY_DEVICE, states: ['queued'] });
+  });
+
   it('removes it with its files', async () => {
     await queue.removeDownload(firstModule.id);
     await queue.processQueue();
