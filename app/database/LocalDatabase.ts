@@ -1,4 +1,4 @@
-import { Mutex, once } from 'es-toolkit';
+import { Mutex, noop, once } from 'es-toolkit';
 
 import type { SqlConnection, Sqlite } from '@/services/sqlite';
 
@@ -19,6 +19,7 @@ export class LocalDatabase {
   private readonly changeListeners = new Set<() => void>();
   private readonly fileName: string;
   private connection: SqlConnection | null = null;
+  private changeCount = 0;
   private isDeleted = false;
 
   constructor(
@@ -37,11 +38,16 @@ export class LocalDatabase {
     }
   }
 
-  /** Runs `operation` in a transaction and, unless `isSilent`, notifies the change listeners. */
-  async write<Result>(operation: Operation<Result>, { isSilent = false } = {}): Promise<Result> {
-    const result = await this.read((connection) => runTransaction(connection, operation));
-    if (!isSilent) for (const listener of this.changeListeners) listener();
-    return result;
+  /** Runs `operation` in a transaction. Unless `isSilent`, a changed row notifies the listeners. */
+  write<Result>(operation: Operation<Result>, { isSilent = false } = {}): Promise<Result> {
+    return this.read(async (connection) => {
+      const previousChangeCount = this.changeCount;
+      const result = await runTransaction(connection, operation);
+      this.changeCount = await countChanges(connection);
+      if (!isSilent && this.changeCount > previousChangeCount)
+        for (const listener of this.changeListeners) listener();
+      return result;
+    });
   }
 
   /** Returns the function that removes `listener`. */
@@ -71,6 +77,15 @@ export class LocalDatabase {
   }
 }
 
+/** Returns the number of rows that `connection` has changed since it was opened. */
+async function countChanges(connection: SqlConnection): Promise<number> {
+  const row = await connection.getFirstAsync<{ count: number }>(
+    'SELECT total_changes() AS count',
+    [],
+  );
+  return row?.count ?? 0;
+}
+
 async function runTransaction<Result>(
   connection: SqlConnection,
   operation: Operation<Result>,
@@ -81,7 +96,8 @@ async function runTransaction<Result>(
     await connection.execAsync('COMMIT');
     return result;
   } catch (error) {
-    await connection.execAsync('ROLLBACK');
+    // After some errors, such as a full disk, SQLite has already rolled back and ROLLBACK fails.
+    await connection.execAsync('ROLLBACK').catch(noop);
     throw error;
   }
 }

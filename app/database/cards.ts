@@ -2,6 +2,7 @@ import { secondsInDay } from 'date-fns/constants';
 import { invariant, pick } from 'es-toolkit';
 
 import type { CardRecord, TargetLanguage, VocabularyEntry } from '@/api/generated';
+import { MIN_PASSING_SCORE } from '@/domain/pronunciation';
 import { getWordId } from '@/domain/words';
 import type { SqlConnection } from '@/services/sqlite';
 
@@ -9,6 +10,7 @@ import { insertRecord, listRecords } from './records';
 
 const INITIAL_EASE = 2.5;
 const MAX_SESSION_CARD_COUNT = 30;
+const MAX_SAMPLE_CARD_COUNT = 1000;
 
 export type CardContent = Pick<CardRecord, 'targetLang' | 'word' | 'translation' | 'example'> &
   Partial<Pick<CardRecord, 'exampleTranslation' | 'partOfSpeech' | 'gender' | 'picture'>>;
@@ -61,6 +63,25 @@ export function listDueCards(
     'card',
     'WHERE target_lang = ? AND due_at_seconds <= ? ORDER BY due_at_seconds, lapses DESC LIMIT ?',
     [targetLang, time.getTime() / 1000, MAX_SESSION_CARD_COUNT],
+  );
+}
+
+/**
+ * Returns the cards that a quiz draws from: all course words, which have a part of speech, or in a
+ * large deck a random sample that prefers lapsed cards, and the cards of mispronounced words.
+ */
+export function sampleQuizCards(
+  connection: SqlConnection,
+  targetLang: TargetLanguage,
+): Promise<CardRecord[]> {
+  return listRecords(
+    connection,
+    'card',
+    `WHERE rowid IN (
+       SELECT rowid FROM cards WHERE target_lang = ? AND record ->> 'partOfSpeech' IS NOT NULL
+       ORDER BY lapses > 0 DESC, random() LIMIT ?
+     ) OR id IN (SELECT id FROM practiced_words WHERE target_lang = ? AND score < ?)`,
+    [targetLang, MAX_SAMPLE_CARD_COUNT, targetLang, MIN_PASSING_SCORE],
   );
 }
 

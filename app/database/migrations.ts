@@ -74,8 +74,45 @@ const CREATE_DOWNLOAD_TABLES = `
   );
 `;
 
+// Streak and XP then read a few rows per day instead of every activity. An activity is updated only
+// when the server returns its own version of it, which another device may have dated differently.
+const CREATE_DAILY_TOTALS = `
+  CREATE TABLE daily_totals (
+    local_date TEXT NOT NULL,
+    type TEXT NOT NULL,
+    xp INTEGER NOT NULL,
+    count INTEGER NOT NULL,
+    PRIMARY KEY (local_date, type)
+  ) WITHOUT ROWID;
+
+  INSERT INTO daily_totals
+  SELECT local_date, type, sum(xp), count(*) FROM activities GROUP BY type, local_date;
+
+  CREATE TRIGGER activities_insert AFTER INSERT ON activities BEGIN
+    INSERT INTO daily_totals VALUES (new.local_date, new.type, new.xp, 1)
+    ON CONFLICT DO UPDATE SET xp = xp + new.xp, count = count + 1;
+  END;
+
+  CREATE TRIGGER activities_update AFTER UPDATE OF record ON activities BEGIN
+    UPDATE daily_totals SET xp = xp - old.xp, count = count - 1
+    WHERE local_date = old.local_date AND type = old.type;
+    INSERT INTO daily_totals VALUES (new.local_date, new.type, new.xp, 1)
+    ON CONFLICT DO UPDATE SET xp = xp + new.xp, count = count + 1;
+  END;
+`;
+
+const CREATE_COURSE_WORD_INDEX = `
+  CREATE INDEX cards_course_words ON cards (target_lang, lapses)
+  WHERE record ->> 'partOfSpeech' IS NOT NULL;
+`;
+
 /** Append only: a device that ran the first `user_version` entries runs the rest. */
-const MIGRATIONS = [CREATE_SYNCED_TABLES, CREATE_DOWNLOAD_TABLES];
+const MIGRATIONS = [
+  CREATE_SYNCED_TABLES,
+  CREATE_DOWNLOAD_TABLES,
+  CREATE_DAILY_TOTALS,
+  CREATE_COURSE_WORD_INDEX,
+];
 
 /** Must run inside a transaction, so that an interrupted upgrade changes nothing. */
 export async function migrateDatabase(connection: SqlConnection): Promise<void> {

@@ -67,15 +67,14 @@ export async function listPendingRecords(
   connection: SqlConnection,
   limit: number,
 ): Promise<SyncRecord[]> {
-  const records: SyncRecord[] = [];
-  for (const kind of RECORD_KINDS) {
-    records.push(
-      ...(await listRecords(connection, kind, 'WHERE is_pending LIMIT ?', [
-        limit - records.length,
-      ])),
-    );
-  }
-  return records;
+  const queries = Object.values(TABLE_NAMES).map(
+    (tableName) => `SELECT record FROM ${tableName} WHERE is_pending`,
+  );
+  const rows = await connection.getAllAsync<{ record: string }>(
+    `${queries.join(' UNION ALL ')} LIMIT ?`,
+    [limit],
+  );
+  return rows.map((row) => JSON.parse(row.record));
 }
 
 export async function hasPendingRecords(connection: SqlConnection): Promise<boolean> {

@@ -1,7 +1,7 @@
 import type { WordScore } from '@/api/generated';
 
 export const MAX_SCORE = 100;
-const MIN_PASSING_SCORE = 80;
+export const MIN_PASSING_SCORE = 80;
 const MIN_WARNING_SCORE = 60;
 
 // Detached punctuation, as in "ça va ?", stays with its word.

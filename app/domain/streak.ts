@@ -1,5 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { parseISO } from 'date-fns/parseISO';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { ActivityType } from '@/api/generated';
 
@@ -19,13 +18,14 @@ export interface Streak {
 
 /** `activeDates` are distinct YYYY-MM-DD dates in ascending order. */
 export function computeStreak(activeDates: string[], today: string): Streak {
-  const todayStart = parseISO(today);
+  // A date without a time is parsed as UTC, where every day has the same length.
+  const todayMs = Date.parse(today);
   const streak = { current: 0, best: 0, isActiveToday: activeDates.includes(today) };
   let runLength = 0;
   let previousOffsetDays = -Infinity;
 
   for (const date of activeDates) {
-    const offsetDays = differenceInCalendarDays(parseISO(date), todayStart);
+    const offsetDays = (Date.parse(date) - todayMs) / millisecondsInDay;
     runLength = offsetDays === previousOffsetDays + 1 ? runLength + 1 : 1;
     previousOffsetDays = offsetDays;
     streak.best = Math.max(streak.best, runLength);

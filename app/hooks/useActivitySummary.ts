@@ -9,8 +9,8 @@ import { useCurrentTime } from './useCurrentTime';
 import { useDatabase, useLocalQuery } from './useDatabase';
 
 /**
- * Returns the streak and XP of the whole account, across its courses. The query reads every
- * activity, so it runs again only for a new activity or date, and only on a focused screen.
+ * Returns the streak and XP of the whole account, across its courses. The query reads every active
+ * day, so it runs again only for a new activity or date, and only on a focused screen.
  */
 export function useActivitySummary(): QueryState<ActivitySummary> {
   const database = useDatabase();

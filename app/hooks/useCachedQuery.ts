@@ -28,7 +28,7 @@ export function useCachedQuery<Data>(
     queryKey: ['remote', database.userId, key],
     async queryFn({ signal }) {
       const data = await fetchData(signal);
-      await database.write((connection) => saveDocument(connection, key, data));
+      await database.write((connection) => saveDocument(connection, key, data), { isSilent: true });
       return data;
     },
     staleTime: REFRESH_INTERVAL_MS,

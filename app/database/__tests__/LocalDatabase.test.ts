@@ -28,6 +28,17 @@ it('rolls back a failed write', async () => {
   expect(await readCounter(database)).toBeNull();
 });
 
+it('reports a full disk, after which SQLite has rolled back by itself', async () => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+  await database.read((connection) => connection.execAsync('PRAGMA max_page_count = 1'));
+
+  const write = database.write((connection) =>
+    saveDocument(connection, 'draft', 'a'.repeat(100_000)),
+  );
+
+  await expect(write).rejects.toThrow('disk is full');
+});
+
 it('serializes concurrent writes', async () => {
   const database = new LocalDatabase(createInMemorySqlite(), 'user');
   const incrementCounter = () =>
@@ -52,6 +63,17 @@ it.each([
   await database.write((connection) => saveDocument(connection, 'counter', 1), { isSilent });
 
   expect(listener).toHaveBeenCalledTimes(expectedCount);
+});
+
+it('does not notify a listener of a write that changed no row', async () => {
+  const database = new LocalDatabase(createInMemorySqlite(), 'user');
+  await database.write((connection) => saveDocument(connection, 'counter', 1));
+  const listener = jest.fn();
+  database.addChangeListener(listener);
+
+  await database.write((connection) => connection.runAsync('DELETE FROM cards', []));
+
+  expect(listener).not.toHaveBeenCalled();
 });
 
 it('does not create a deleted file again', async () => {

@@ -40,6 +40,25 @@ it('counts the XP of a replayed activity once', async () => {
   expect(await getSummary()).toMatchObject({ todayXp: 10, totalXp: 10 });
 });
 
+it("replaces an activity's XP and date with those of the server's version", async () => {
+  const activity = buildActivity({ localDate: '2026-05-11', xp: 20 });
+  await storeServerRecords(connection, [activity]);
+
+  await storeServerRecords(connection, [{ ...activity, localDate: '2026-05-10', xp: 25 }]);
+
+  expect((await getSummary()).days).toEqual([
+    { date: '2026-05-10', xp: 25, countsByType: { lesson: 1 } },
+  ]);
+});
+
+it('counts an activity once when the server sends it twice', async () => {
+  const activity = buildActivity({ xp: 20 });
+
+  await storeServerRecords(connection, [activity, activity]);
+
+  expect((await getSummary()).days).toMatchObject([{ xp: 20, countsByType: { lesson: 1 } }]);
+});
+
 it.each([
   ['lesson', 1],
   ['repeatedLesson', 1],
