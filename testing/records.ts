@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ActivityRecord, CardRecord } from '@/api/generated';
+import type { ActivityRecord, CardRecord, SyncPage } from '@/api/generated';
 import { getWordId } from '@/domain/words';
 
 import { buildCardContent } from './builders';
@@ -39,4 +39,10 @@ export function buildActivity(overrides: Partial<ActivityRecord> = {}): Activity
     updatedAt: PAST_TIME,
     ...overrides,
   };
+}
+
+/** The default is the last page of an account without records. */
+export function buildSyncPage(overrides: Partial<SyncPage> = {}): SyncPage {
+  const { cursor = 0 } = overrides;
+  return { cursor, latestCursor: cursor, records: [], hasMore: false, ...overrides };
 }

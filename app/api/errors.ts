@@ -4,6 +4,7 @@ import type { ErrorResponse } from './generated';
 
 export type ErrorCode = ErrorResponse['code'] | 'offline' | 'timeout' | 'unknown';
 
+const DEFAULT_RETRY_DELAY_SECONDS = 15;
 const TRANSIENT_CODES: ErrorCode[] = [
   'offline',
   'timeout',
@@ -26,6 +27,12 @@ export function getErrorCode(error: unknown): ErrorCode {
   return error.code === AxiosError.ECONNABORTED || error.code === AxiosError.ETIMEDOUT
     ? 'timeout'
     : 'offline';
+}
+
+/** Returns the delay that the response's Retry-After header requests, or else a default. */
+export function getRetryDelayMs(error: unknown): number {
+  const header = isAxiosError(error) ? error.response?.headers['retry-after'] : undefined;
+  return 1000 * (Number(header) || DEFAULT_RETRY_DELAY_SECONDS);
 }
 
 /** True when sending the same request again can succeed. */

@@ -5,6 +5,8 @@ interface SyncState {
   requestCount: number;
   /** True when the next sync also includes the account, which takes three more requests. */
   isAccountRequested: boolean;
+  /** The received share, from 0 to 1, of a pull that needs several pages. Otherwise null. */
+  pullFraction: number | null;
   /** The failure of the last sync, or null after a success. */
   error: Error | null;
 }
@@ -12,6 +14,7 @@ interface SyncState {
 export const useSyncStore = create<SyncState>(() => ({
   requestCount: 0,
   isAccountRequested: false,
+  pullFraction: null,
   error: null,
 }));
 

@@ -5,16 +5,16 @@ const MIN_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
 /** Calls `onNotice` when the account changes on the server. Returns the function that stops. */
-export function subscribeToNotices(onNotice: () => void): () => void {
+export function subscribeToNotices(onNotice: (notice: ChangeNotice) => void): () => void {
   let socket: ApiSocket<never>;
   let reconnectTimeout: ReturnType<typeof setTimeout> | undefined;
   let reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
 
   function connectSocket(): void {
     socket = openSocket<ChangeNotice>('/sync/notices', {
-      onMessage() {
+      onMessage(notice) {
         reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
-        onNotice();
+        onNotice(notice);
       },
       onClose() {
         reconnectTimeout = setTimeout(connectSocket, reconnectDelayMs);

@@ -1,53 +1,25 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-import { debounce } from 'es-toolkit';
+import { debounce, once } from 'es-toolkit';
 
 import { getErrorCode } from '@/api/errors';
-import { exchangeRecords } from '@/api/generated';
 import type { LocalDatabase } from '@/database/LocalDatabase';
-import { hasPendingRecords } from '@/database/records';
+import { showErrorToast } from '@/i18n/errorMessages';
 import type { Services } from '@/services/types';
-import { hasPendingAccountChanges, useAccountStore } from '@/stores/account';
-import { requestRecordSync, requestSync, useSyncStore } from '@/stores/sync';
+import { requestSync, useSyncStore } from '@/stores/sync';
 
 import { syncAccount } from './account';
-import { subscribeToNotices } from './notices';
 import { queueReceipt } from './purchases';
-import { syncRecords } from './records';
+import { runRecordExchange } from './recordExchange';
 import { endSession, eraseAccount, renewTokenIfDue } from './session';
+import { subscribeToTriggers } from './triggers';
 
-const CHANGE_DELAY_MS = 500;
 const RETRY_DELAY_MS = 15_000;
-const ACCOUNT_REFRESH_DELAY_MS = 60_000;
-
-/** Requests a sync on reconnect, on foreground, after a local change and on a server notice. */
-function subscribeToTriggers(database: LocalDatabase, signal: AbortSignal): (() => void)[] {
-  async function requestSyncIfPending(): Promise<void> {
-    if (hasPendingAccountChanges(useAccountStore.getState())) requestSync();
-    else if (await database.read(hasPendingRecords)) requestRecordSync();
-  }
-  const handleChange = debounce(requestSyncIfPending, CHANGE_DELAY_MS, { signal });
-
-  // Most notices follow this device's own upload, so the account is read once after the last.
-  const scheduleAccountRefresh = debounce(requestSync, ACCOUNT_REFRESH_DELAY_MS, { signal });
-  function handleNotice(): void {
-    requestRecordSync();
-    scheduleAccountRefresh();
-  }
-
-  return [
-    onlineManager.subscribe((isOnline) => isOnline && requestSync()),
-    focusManager.subscribe((isFocused) => isFocused && requestSync()),
-    database.addChangeListener(handleChange),
-    useAccountStore.subscribe(handleChange),
-    subscribeToNotices(handleNotice),
-  ];
-}
 
 /** Keeps the signed-in account in sync, one sync at a time. Returns the function that stops. */
 export function startSyncScheduler(services: Services, database: LocalDatabase): () => void {
   const controller = new AbortController();
   const { signal } = controller;
   const scheduleRetry = debounce(requestSync, RETRY_DELAY_MS, { signal });
+  const onUploadRefusal = once(showErrorToast);
   let handledRequestCount = useSyncStore.getState().requestCount;
   let isSyncing = false;
 
@@ -56,10 +28,9 @@ export function startSyncScheduler(services: Services, database: LocalDatabase):
     useSyncStore.setState({ isAccountRequested: false });
     scheduleRetry.cancel();
     await renewTokenIfDue(signal);
-    // After sign-in, the app opens as soon as the account is loaded, however many records follow.
-    if (!useAccountStore.getState().entitlement) await syncAccount(signal);
-    await syncRecords(database, async (body) => (await exchangeRecords({ body, signal })).data);
-    // The account follows the records, because a finished lesson can raise the enrollment's level.
+    await runRecordExchange(database, { signal, onUploadRefusal });
+    // The account follows the records, because a finished lesson can raise the enrollment's level,
+    // and because after sign-in the app opens once the account is loaded.
     if (isAccountRequested) await syncAccount(signal);
   }
 
@@ -81,6 +52,7 @@ export function startSyncScheduler(services: Services, database: LocalDatabase):
       handledRequestCount = useSyncStore.getState().requestCount;
       isSyncing = true;
       await syncOnce().catch(handleFailure);
+      useSyncStore.setState({ pullFraction: null });
       isSyncing = false;
     }
   }
