@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AlertText, Button, Card, Column, spacing, Text } from '@/design-system';
+import { AlertText, Button, Card, spacing, Text } from '@/design-system';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { PlanOffer } from '@/services/billing';
 import { useAccountStore } from '@/stores/account';
 
-import { type Checkout, useCheckout } from './useCheckout';
+import type { Checkout } from './useCheckout';
 import { usePriceFormat } from './usePriceFormat';
 
-function CheckoutNotice({ checkout: { data: outcome, error } }: { checkout: Checkout }): ReactNode {
+function CheckoutNotice({ checkout: { outcome, error } }: { checkout: Checkout }): ReactNode {
   const { t } = useTranslation();
   const isVerificationPending = useAccountStore((state) => state.pendingReceipts.length > 0);
 
@@ -34,13 +34,16 @@ function CheckoutNotice({ checkout: { data: outcome, error } }: { checkout: Chec
   );
 }
 
-export function CheckoutFooter({ offer }: { offer: PlanOffer }): ReactNode {
+export function CheckoutFooter({
+  offer,
+  checkout,
+}: {
+  offer: PlanOffer;
+  checkout: Checkout;
+}): ReactNode {
   const { t } = useTranslation();
-  const checkout = useCheckout();
   const price = usePriceFormat(offer)(offer.price);
   const hasTrial = offer.trialDays > 0;
-  const isRestoring = checkout.isPending && checkout.variables === 'restore';
-  const isPurchasing = checkout.isPending && !isRestoring;
 
   return (
     <>
@@ -49,25 +52,15 @@ export function CheckoutFooter({ offer }: { offer: PlanOffer }): ReactNode {
         label={
           hasTrial ? t('paywall.startTrial', { count: offer.trialDays }) : t('paywall.subscribe')
         }
-        isLoading={isPurchasing}
-        disabled={isRestoring}
-        onPress={() => checkout.mutate(offer.plan)}
+        isLoading={checkout.isPurchasing}
+        disabled={checkout.isRestoring}
+        onPress={() => checkout.startPurchase(offer.plan)}
       />
-      <Column>
-        <Text variant="caption" color="secondary" align="center">
-          {hasTrial
-            ? t(`paywall.plans.${offer.plan}.termsAfterTrial`, { price })
-            : t(`paywall.plans.${offer.plan}.terms`, { price })}
-        </Text>
-        <Button
-          variant="text"
-          size="small"
-          label={t('paywall.restore')}
-          isLoading={isRestoring}
-          disabled={isPurchasing}
-          onPress={() => checkout.mutate('restore')}
-        />
-      </Column>
+      <Text variant="caption" color="secondary" align="center">
+        {hasTrial
+          ? t(`paywall.plans.${offer.plan}.termsAfterTrial`, { price })
+          : t(`paywall.plans.${offer.plan}.terms`, { price })}
+      </Text>
     </>
   );
 }

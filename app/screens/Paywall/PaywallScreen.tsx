@@ -1,7 +1,3 @@
-import chatIcon from '@iconify-icons/fluent/chat-24-filled';
-import graduationIcon from '@iconify-icons/fluent/hat-graduation-24-filled';
-import microphoneIcon from '@iconify-icons/fluent/mic-24-filled';
-import trophyIcon from '@iconify-icons/fluent/trophy-24-filled';
 import crownPicture from '@iconify-icons/fluent-emoji-flat/crown';
 import { StackActions } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -10,29 +6,29 @@ import { useTranslation } from 'react-i18next';
 
 import type { Plan } from '@/api/generated';
 import { ExitButton } from '@/components/Headers';
+import { LegalNotice } from '@/components/LegalNotice';
 import { MascotHero } from '@/components/MascotHero';
-import { ErrorState, LoadingState } from '@/components/states/QueryStates';
-import { Button, Card, Column, HeroPage, IconTile, Page, Row, Text } from '@/design-system';
+import { ErrorState } from '@/components/states/QueryStates';
+import { Button, HeroPage, Page, Row, Text } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigators/types';
 import { useServices } from '@/services/context';
 import { useAccountStore } from '@/stores/account';
 import { showToast } from '@/stores/toast';
 
+import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
-import { PlanOption } from './PlanOption';
-
-const BENEFITS = [
-  { name: 'lessons', icon: graduationIcon, fill: 'lemon' },
-  { name: 'tutor', icon: chatIcon, fill: 'pink' },
-  { name: 'speaking', icon: microphoneIcon, fill: 'mint' },
-  { name: 'exams', icon: trophyIcon, fill: 'violet' },
-] as const;
+import { PlanList } from './PlanList';
+import { RestoreButton } from './RestoreButton';
+import { useCheckout } from './useCheckout';
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
   const destination = route.params?.destination;
   const { t } = useTranslation();
   const { billing } = useServices();
+  const isShortWindow = useIsShortWindow();
+  const checkout = useCheckout();
   const hasPremiumAccess = useHasPremiumAccess();
   const isTrialUsed = useAccountStore((state) => state.entitlement?.trialUsed);
   const [selectedPlan, setSelectedPlan] = useState<Plan>('yearly');
@@ -57,59 +53,33 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       </Page>
     );
   }
+
+  const header = (
+    <Row justify="space-between">
+      <ExitButton kind="close" />
+      {selectedOffer && <RestoreButton checkout={checkout} />}
+    </Row>
+  );
+  const hero = (
+    <MascotHero pose="neutral" headwear={crownPicture}>
+      <Text variant="label">Myna Premium</Text>
+      <Text role="heading" variant="title">
+        {t('paywall.title')}
+      </Text>
+    </MascotHero>
+  );
+  const footer = selectedOffer ? (
+    <CheckoutFooter offer={selectedOffer} checkout={checkout} />
+  ) : (
+    <Button label={t('paywall.unavailable.action')} onPress={() => navigation.goBack()} />
+  );
   return (
-    <HeroPage
-      gap="xl"
-      growingPart="hero"
-      header={<ExitButton kind="close" />}
-      hero={
-        <MascotHero pose="neutral" headwear={crownPicture}>
-          <Text variant="label">Myna Premium</Text>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
-            {t('paywall.title')}
-          </Text>
-        </MascotHero>
-      }
-      footer={
-        selectedOffer ? (
-          <CheckoutFooter offer={selectedOffer} />
-        ) : (
-          offers && (
-            <Button label={t('paywall.unavailable.action')} onPress={() => navigation.goBack()} />
-          )
-        )
-      }
-    >
-      <Column gap="xs">
-        {BENEFITS.map(({ name, icon, fill }) => (
-          <Row key={name} gap="sm">
-            <IconTile icon={icon} fill={fill} size={36} />
-            <Text weight="semibold">{t(`paywall.benefits.${name}`)}</Text>
-          </Row>
-        ))}
-      </Column>
-      {!offers && <LoadingState skeletonHeights={[80, 80]} />}
-      {offers?.length === 0 && (
-        <Card gap="xxs">
-          <Text variant="cardTitle">{t('paywall.unavailable.title')}</Text>
-          <Text variant="bodySmall" color="secondary">
-            {t('paywall.unavailable.message')}
-          </Text>
-        </Card>
-      )}
-      {selectedOffer && (
-        <Column role="radiogroup" gap="xs">
-          {offers?.map((offer) => (
-            <PlanOption
-              key={offer.plan}
-              offer={offer}
-              monthlyPrice={offers.find(({ plan }) => plan === 'monthly')?.price}
-              isSelected={offer === selectedOffer}
-              onPress={() => setSelectedPlan(offer.plan)}
-            />
-          ))}
-        </Column>
-      )}
+    <HeroPage gap="lg" growingPart="hero" header={header} hero={hero} footer={offers && footer}>
+      {/* The prices are always visible without scrolling. */}
+      {!isShortWindow && <BenefitList />}
+      <PlanList offers={offers} selectedOffer={selectedOffer} onSelect={setSelectedPlan} />
+      {isShortWindow && <BenefitList />}
+      {selectedOffer && <LegalNotice />}
     </HeroPage>
   );
 }

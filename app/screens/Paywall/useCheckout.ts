@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import type { Plan } from '@/api/generated';
 import type { Billing, PurchaseResult } from '@/services/billing';
@@ -8,7 +8,15 @@ import { verifyReceipt } from '@/sync/purchases';
 
 type CheckoutOutcome = PurchaseResult['status'] | 'nothingToRestore';
 
-export type Checkout = UseMutationResult<CheckoutOutcome, Error, Plan | 'restore'>;
+export interface Checkout {
+  /** The result of the last purchase or restore. */
+  outcome: CheckoutOutcome | undefined;
+  error: Error | null;
+  isPurchasing: boolean;
+  isRestoring: boolean;
+  startPurchase: (plan: Plan) => void;
+  startRestore: () => void;
+}
 
 async function purchasePlan(billing: Billing, plan: Plan): Promise<CheckoutOutcome> {
   const result = await billing.purchase(plan);
@@ -23,8 +31,16 @@ async function restorePurchases(billing: Billing): Promise<CheckoutOutcome> {
 
 export function useCheckout(): Checkout {
   const { billing } = useServices();
-  return useMutation({
-    mutationFn: (action) =>
+  const { data, error, isPending, variables, mutate } = useMutation({
+    mutationFn: (action: Plan | 'restore') =>
       action === 'restore' ? restorePurchases(billing) : purchasePlan(billing, action),
   });
+  return {
+    outcome: data,
+    error,
+    isPurchasing: isPending && variables !== 'restore',
+    isRestoring: isPending && variables === 'restore',
+    startPurchase: mutate,
+    startRestore: () => mutate('restore'),
+  };
 }

@@ -1,14 +1,20 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { TargetLanguage } from '@/api/generated';
 import { Flag } from '@/components/Flag';
 import { Mascot } from '@/components/Mascot';
-import { Card, Column, Entrance, type Fill, fills, Halo, spacing, Text } from '@/design-system';
-
-// The height that the rest of the welcome screen needs.
-const RESERVED_HEIGHT = 450;
+import {
+  Card,
+  Column,
+  Entrance,
+  type Fill,
+  fills,
+  FlexibleArtwork,
+  Halo,
+  spacing,
+  Text,
+} from '@/design-system';
 
 const GREETINGS: {
   language: TargetLanguage;
@@ -47,13 +53,11 @@ const GREETINGS: {
   },
 ];
 
-export function WelcomeArtwork(): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const diameter = clamp(height - RESERVED_HEIGHT, 190, width - 2 * spacing.lg);
+function MascotWithGreetings({ diameter }: { diameter: number }): ReactNode {
   const discSize = diameter * 0.68;
 
   return (
-    <Column aria-hidden>
+    <Column style={styles.container}>
       <Halo diameter={diameter} style={{ height: diameter }}>
         <Column
           align="center"
@@ -82,7 +86,17 @@ export function WelcomeArtwork(): ReactNode {
   );
 }
 
+export function WelcomeArtwork(): ReactNode {
+  const maxDiameter = useWindowDimensions().width - 2 * spacing.lg;
+  return (
+    <FlexibleArtwork minHeight={150} maxHeight={maxDiameter}>
+      {(diameter) => <MascotWithGreetings diameter={diameter} />}
+    </FlexibleArtwork>
+  );
+}
+
 const styles = StyleSheet.create({
+  container: { alignSelf: 'stretch' },
   greetingPosition: { position: 'absolute' },
   greeting: {
     flexDirection: 'row',

@@ -2,35 +2,21 @@ import chevronDownIcon from '@iconify-icons/fluent/chevron-down-24-filled';
 import globeIcon from '@iconify-icons/fluent/globe-24-filled';
 import mailIcon from '@iconify-icons/fluent/mail-24-filled';
 import { type ReactNode, useState } from 'react';
-import { Trans, useTranslation } from 'react-i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { EmphasizedText } from '@/components/EmphasizedText';
 import { TitleHeader } from '@/components/Headers';
 import { InterfaceLanguageSheet } from '@/components/InterfaceLanguageSheet';
-import { Button, Column, Page, Span, spacing, Text } from '@/design-system';
+import { LegalNotice } from '@/components/LegalNotice';
+import { Button, Column, Page, spacing, Text } from '@/design-system';
 import { NATIVE_LANGUAGE_NAMES } from '@/domain/languages';
 import { useLocalization } from '@/hooks/useLocalization';
-import { useOpenWebPage } from '@/hooks/useOpenWebPage';
 import type { ScreenProps } from '@/navigators/types';
 import { useServices } from '@/services/context';
 
 import { GoogleButton } from './GoogleButton';
 import { WelcomeArtwork } from './WelcomeArtwork';
-
-function LegalNotice(): ReactNode {
-  const { t } = useTranslation();
-  const openWebPage = useOpenWebPage();
-  const links = {
-    terms: <Span role="link" style={styles.link} onPress={() => openWebPage('terms')} />,
-    privacy: <Span role="link" style={styles.link} onPress={() => openWebPage('privacy')} />,
-  };
-  return (
-    <Text variant="caption" color="secondary" align="center" style={styles.legalNotice}>
-      <Trans t={t} i18nKey="auth.welcome.legalNotice" components={links} />
-    </Text>
-  );
-}
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
@@ -56,7 +42,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         onPress={() => navigation.navigate('EmailEntry')}
       />
       {googleSignIn && <GoogleButton googleSignIn={googleSignIn} />}
-      <LegalNotice />
+      <Column style={styles.legalNotice}>
+        <LegalNotice />
+      </Column>
     </>
   );
 
@@ -66,9 +54,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <WelcomeArtwork />
         <Column gap="xs">
           <EmphasizedText
+            role="heading"
             variant="hero"
             align="center"
-            maxFontSizeMultiplier={1.1}
             emphasis={{ color: 'brand' }}
           >
             {t('auth.welcome.title')}
@@ -89,5 +77,4 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   legalNotice: { paddingTop: spacing.xs },
-  link: { textDecorationLine: 'underline' },
 });

@@ -5,7 +5,7 @@ import type { EntitlementRead } from '@/api/generated';
 import { noStoreBilling } from '@/services/billing';
 import { useAccountStore } from '@/stores/account';
 import { verifyPendingReceipts } from '@/sync/purchases';
-import { apiMock, buildErrorResponse } from '@testing/apiMock';
+import { API_URL, apiMock, buildErrorResponse } from '@testing/apiMock';
 import { buildEntitlement } from '@testing/builders';
 import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
@@ -55,6 +55,24 @@ it('shows the renewal terms of the selected plan', async () => {
   await pressTexts('Monthly');
 
   expect(screen.getByText('Then $11.99 a month. Renews until you cancel.')).toBeOnTheScreen();
+});
+
+it('links to the terms of the subscription', async () => {
+  const { services } = await renderPaywall();
+
+  await pressTexts('Terms');
+
+  expect(services.browser.openUrl).toHaveBeenCalledWith(`${API_URL}/pages/en/terms`);
+});
+
+it('loads the plans again after the store failed', async () => {
+  const billing = createFakeBilling(createInMemoryStorage());
+  jest.spyOn(billing, 'getPlans').mockRejectedValueOnce(new Error('store is unreachable'));
+  await renderScreen(PaywallScreen, { services: { billing } });
+
+  await pressTexts('Try again');
+
+  expect(await screen.findByText('Yearly')).toBeOnTheScreen();
 });
 
 it('opens the destination after a purchase', async () => {
