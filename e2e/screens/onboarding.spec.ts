@@ -1,4 +1,8 @@
+import { noop } from 'es-toolkit';
+
+import { createLearner } from '../support/api';
 import { openApp, test } from '../support/fixtures';
+import { pressButton } from '../support/lessons';
 import { createEmail, requestCode } from '../support/onboarding';
 
 test('onboarding', async ({ page, t, captureScreen }) => {
@@ -8,20 +12,51 @@ test('onboarding', async ({ page, t, captureScreen }) => {
 
   await page.getByRole('button').first().click();
   await captureScreen('welcome-languages');
-  await page.getByRole('button', { name: t('common.close') }).click();
+  await pressButton(page, t('common.close'));
 
-  await page.getByRole('button', { name: t('auth.welcome.continueWithEmail') }).click();
+  await pressButton(page, t('auth.welcome.continueWithEmail'));
   await page.getByRole('textbox').fill('emma');
-  await page.keyboard.press('Enter');
+  await captureScreen('sign-in-email');
+  await pressButton(page, t('auth.email.sendCode'));
+  await page.getByText(t('auth.email.invalid')).waitFor();
   await captureScreen('sign-in-invalid-email');
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await pressButton(page, t('common.back'));
 
   const code = await requestCode(page, t, createEmail());
   await page.getByRole('textbox').fill(code.slice(0, 4));
   await captureScreen('sign-in-code');
 
+  await page.route(
+    '**/auth/verify',
+    (route) => route.fulfill({ status: 401, json: { code: 'code_locked', detail: '' } }),
+    { times: 1 },
+  );
+  await page.getByRole('textbox').fill('000000');
+  await page.getByText(t('errors.code_locked')).waitFor();
+  await captureScreen('sign-in-locked-code');
+
   await page.getByRole('textbox').fill(code);
   await page.getByRole('radio', { name: t('common.languages.es') }).click();
-  await page.getByRole('radio', { name: t('languagePick.goals.travel') }).click();
   await captureScreen('language-pick');
+  await page.getByRole('radio', { name: t('languagePick.goals.fluency') }).click();
+  await captureScreen('language-pick-goal');
+});
+
+test('first sync', async ({ page, t, uiLanguage, captureScreen }) => {
+  await page.route('**/sync', (route) => route.abort());
+  await openApp(page, await createLearner({ uiLanguage }));
+  await page.getByRole('heading', { name: t('common.offline.title') }).waitFor();
+  await captureScreen('account-offline');
+
+  // The newest route runs first: one page arrives, and the request for the next stays pending.
+  const firstPage = { cursor: 40, latestCursor: 100, hasMore: true, records: [] };
+  await page.route('**/sync', noop);
+  await page.route('**/sync', (route) => route.fulfill({ json: firstPage }), { times: 1 });
+  await page.reload();
+  await page.getByText(t('auth.restoring.title')).waitFor();
+  await captureScreen('account-restoring');
+
+  await page.reload();
+  await page.getByRole('progressbar', { name: t('common.loading') }).waitFor();
+  await captureScreen('account-loading');
 });

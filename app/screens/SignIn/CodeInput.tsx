@@ -23,6 +23,13 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
     return index === code.length ? colors.progress : colors.hairline;
   }
 
+  function changeText(text: string): void {
+    const digits = text.replace(/\D/g, '');
+    // Paste and autofill append to the digits that are already there.
+    const isWholeCodeAppended = digits.length === code.length + CODE_LENGTH;
+    onChange(isWholeCodeAppended ? digits.slice(code.length) : digits.slice(0, CODE_LENGTH));
+  }
+
   return (
     <View>
       <Row gap="xs" aria-hidden>
@@ -45,7 +52,7 @@ export function CodeInput({ code, hasError, onChange }: CodeInputProps): ReactNo
         caretHidden
         aria-label={t('auth.code.label')}
         value={code}
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={changeText}
         inputMode="numeric"
         autoComplete="one-time-code"
         keyboardAppearance={scheme}

@@ -1,12 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { getErrorCode } from '@/api/errors';
 import { sendSignInCodeMutation } from '@/api/generated/@tanstack/react-query.gen';
 import { ExitButton } from '@/components/Headers';
 import { MascotHero } from '@/components/MascotHero';
 import { Button, Column, HeroPage, Text, TextField } from '@/design-system';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { ScreenProps } from '@/navigators/types';
@@ -14,11 +16,14 @@ import type { ScreenProps } from '@/navigators/types';
 export function EmailEntryScreen({ navigation }: ScreenProps<'EmailEntry'>): ReactNode {
   const { t } = useTranslation();
   const { uiLanguage } = useLocalization();
+  const isShortWindow = useIsShortWindow();
   const [inputText, setInputText] = useState('');
   const email = inputText.trim();
   const sendCode = useMutation({
     ...sendSignInCodeMutation(),
     onSuccess: (_, { body }) => navigation.navigate('CodeEntry', { email: body.email }),
+    // On a small phone, the keyboard covers the field's error.
+    onError: () => Keyboard.dismiss(),
   });
 
   function submitEmail(): void {
@@ -35,8 +40,7 @@ export function EmailEntryScreen({ navigation }: ScreenProps<'EmailEntry'>): Rea
   return (
     <HeroPage
       header={<ExitButton kind="back" />}
-      hero={<MascotHero pose="neutral" />}
-      gap="xl"
+      hero={!isShortWindow && <MascotHero pose="neutral" />}
       footer={
         <Button
           label={t('auth.email.sendCode')}

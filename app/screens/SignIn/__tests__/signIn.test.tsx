@@ -1,7 +1,7 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { useSessionStore } from '@/stores/session';
-import { apiMock, buildErrorResponse } from '@testing/apiMock';
+import { apiMock, buildErrorResponse, getRequestBodies } from '@testing/apiMock';
 import { buildUser } from '@testing/builders';
 import { pressTexts } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
@@ -79,4 +79,52 @@ it.each([
   await pasteCode('000000');
 
   expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
+});
+
+it('replaces typed digits with an autofilled code', async () => {
+  await pasteCode('98');
+
+  await fireEventAsync.changeText(screen.getByLabelText('6-digit code'), '98123456');
+
+  expect(getRequestBodies('/auth/verify')).toMatchObject([{ code: '123456' }]);
+});
+
+it('clears a wrong code', async () => {
+  apiMock.onPost('/auth/verify').reply(401, buildErrorResponse('invalid_code'));
+
+  await pasteCode('000000');
+  await screen.findByRole('alert');
+
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+});
+
+it('submits the same code again after a network error', async () => {
+  apiMock.onPost('/auth/verify').networkError();
+  await pasteCode('123456');
+  await screen.findByRole('alert');
+
+  await pressTexts('Continue');
+
+  expect(getRequestBodies('/auth/verify')).toMatchObject([{ code: '123456' }, { code: '123456' }]);
+});
+
+describe('a locked code', () => {
+  beforeEach(async () => {
+    apiMock.onPost('/auth/verify').reply(401, buildErrorResponse('code_locked'));
+    await pasteCode('000000');
+    await screen.findByRole('alert');
+  });
+
+  it('cannot be submitted again', () => {
+    expect(screen.queryByText('Continue')).toBeNull();
+  });
+
+  it('is cleared when a new code is sent', async () => {
+    apiMock.onPost('/auth/code').reply(204);
+
+    await pressTexts('Send a new code');
+    await screen.findByText('We sent you a new code.');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
 });
