@@ -9,9 +9,11 @@ import {
   type TargetLanguage,
 } from '@/api/generated';
 import { queryClient } from '@/api/queryClient';
-import { findDownloadedClip } from '@/database/downloadedContent';
+import { type DownloadedClip, findDownloadedClip } from '@/database/downloadedContent';
+import type { LocalDatabase } from '@/database/LocalDatabase';
 import { stripEmphasis } from '@/domain/emphasis';
 import { useServices } from '@/services/context';
+import type { Files } from '@/services/files';
 
 import { useActiveEnrollment } from '../useAccount';
 import { useDatabase } from '../useDatabase';
@@ -53,6 +55,18 @@ function fetchClip(body: SpeechClipCreate): Promise<SpeechClipRead> {
   });
 }
 
+/** A clip whose file is missing counts as not downloaded. */
+async function findPlayableClip(
+  database: LocalDatabase,
+  files: Files,
+  { targetLang, voice, text }: Required<SpeechClipCreate>,
+): Promise<DownloadedClip | null> {
+  const clip = await database.read((connection) =>
+    findDownloadedClip(connection, targetLang, voice, text),
+  );
+  return clip && (await files.hasFile(clip.path)) ? clip : null;
+}
+
 /** Returns a function that finds a source's audio, in the downloaded packs before the API. */
 export function useClipLoader(): (source: AudioSource) => Promise<Clip> {
   const { files } = useServices();
@@ -63,14 +77,12 @@ export function useClipLoader(): (source: AudioSource) => Promise<Clip> {
     async (source) => {
       if ('audioUrl' in source) return resolveClip(source);
 
-      const { text, targetLang, voice, speed } = createClipRequest(source, courseLanguage);
-      const downloadedClip = await database.read((connection) =>
-        findDownloadedClip(connection, targetLang, voice, text),
-      );
-      if (!downloadedClip) return resolveClip(await fetchClip({ text, targetLang, voice, speed }));
+      const request = createClipRequest(source, courseLanguage);
+      const downloadedClip = await findPlayableClip(database, files, request);
+      if (!downloadedClip) return resolveClip(await fetchClip(request));
 
       // Packs hold each clip at normal speed only.
-      const rate = speed === 'slow' ? SLOW_PLAYBACK_RATE : 1;
+      const rate = request.speed === 'slow' ? SLOW_PLAYBACK_RATE : 1;
       return { ...downloadedClip, uri: await files.getUri(downloadedClip.path), rate };
     },
     [courseLanguage, database, files],
@@ -79,6 +91,7 @@ export function useClipLoader(): (source: AudioSource) => Promise<Clip> {
 
 /** Returns false while the device is offline and no downloaded pack holds `source`. */
 export function useIsClipAvailable(source: AudioSource): boolean {
+  const { files } = useServices();
   const database = useDatabase();
   const isOnline = useIsOnline();
   const courseLanguage = useActiveEnrollment().targetLang;
@@ -86,11 +99,8 @@ export function useIsClipAvailable(source: AudioSource): boolean {
     queryKey: ['isClipDownloaded', courseLanguage, source],
     async queryFn() {
       if ('audioUrl' in source) return false;
-      const { text, targetLang, voice } = createClipRequest(source, courseLanguage);
-      const clip = await database.read((connection) =>
-        findDownloadedClip(connection, targetLang, voice, text),
-      );
-      return clip !== null;
+      const request = createClipRequest(source, courseLanguage);
+      return (await findPlayableClip(database, files, request)) !== null;
     },
     enabled: !isOnline,
     gcTime: 0,
