@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useId } from 'react';
 
 import type { TargetLanguage } from '@/api/generated';
+import { sampleQuizCards } from '@/database/cards';
 import { listFinishedQuestions } from '@/database/lessons';
 import { listRecords } from '@/database/records';
 import type { Question } from '@/domain/questions';
@@ -10,8 +11,6 @@ import { useDatabase } from '@/hooks/useDatabase';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { createQuiz } from './createQuiz';
-
-const LANGUAGE_FILTER = 'WHERE target_lang = ?';
 
 /** Draws questions once per mount. `useLocalQuery` would draw new ones after every sync. */
 export function useQuizQuestions(targetLang: TargetLanguage): QueryState<Question[]> {
@@ -22,8 +21,8 @@ export function useQuizQuestions(targetLang: TargetLanguage): QueryState<Questio
     queryFn: () =>
       database.read(async (connection) =>
         createQuiz({
-          cards: await listRecords(connection, 'card', LANGUAGE_FILTER, [targetLang]),
-          practicedWords: await listRecords(connection, 'practicedWord', LANGUAGE_FILTER, [
+          cards: await sampleQuizCards(connection, targetLang),
+          practicedWords: await listRecords(connection, 'practicedWord', 'WHERE target_lang = ?', [
             targetLang,
           ]),
           lessonQuestions: await listFinishedQuestions(connection, targetLang),
