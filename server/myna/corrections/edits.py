@@ -57,6 +57,8 @@ class EditBuffer:
         self.edits: list[Edit] = []
 
     def apply_edit(self, edit: Edit) -> None:
+        # `edit`, `start` and `end` are offsets into `self.text`. Adding `offset` converts the
+        # offsets of an earlier edit, which refer to the original text.
         preceding, overlapping, following = [], [], []
         start, end, offset = edit.start, edit.end, 0
         for earlier in self.edits:

@@ -65,5 +65,6 @@ def _satisfies_any(form: Form, requirements: list[Tags]) -> bool:
 
 
 def _list_changed_features(original: Form, values: Tags) -> list[bool]:
+    """A sort key: `FEATURES` is ordered by importance, so the lowest list is the nearest form."""
     kept_values = values & get_feature_values(original.tags)
     return [kept_values.isdisjoint(feature) for feature in FEATURES]

@@ -81,6 +81,7 @@ class Lexicon:
         for form in forms:
             word = form.text.lower()
             readings = self.get_readings(word)
+            # A correct form of any lemma displaces a regularized form with the same spelling.
             if REGULARIZED not in form.tags:
                 readings = [other for other in readings if REGULARIZED not in other.form.tags]
             elif readings or self._is_other_word(word, paradigm):

@@ -77,6 +77,7 @@ def _find_start_indexes(pattern: Pattern, sentence: Sentence) -> list[int]:
 
 
 def _match_elements(pattern: Pattern, tokens: list[Token], start: int) -> list[int] | None:
+    """Return `Match.boundaries`. Repetition is greedy and backtracks, as in a regex."""
     if not pattern:
         return [start]
     element = pattern[0]

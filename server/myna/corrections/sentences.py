@@ -8,7 +8,7 @@ from myna.corrections.matching import Sentence, find_matches
 from myna.corrections.patterns import Rewrite
 
 _SENTENCE = re.compile(r"\S.*?(?:[.!?…](?=\s)|$)", re.MULTILINE)
-_FINAL_PUNCTUATION = re.compile(r"[.!?…]\W*$")
+_FINAL_PUNCTUATION = re.compile(r"[.!?…][^\w.!?…]*$")
 
 
 class Segment(NamedTuple):

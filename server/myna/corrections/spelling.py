@@ -90,6 +90,7 @@ class SpellChecker:
         return copy_capitalization(token.text, suggestion)
 
     def _find_suggestion(self, word: str, may_be_name: bool) -> str | None:
+        """Try a missing accent, then a spelling that sounds alike, then a one-letter typo."""
         unaccented = strip_accents(word)
         # An extra accent marks a loanword or a name, as in "résumé".
         if len(word) < MIN_WORD_LENGTH or self._is_known(word) or self._is_known(unaccented):

@@ -37,6 +37,7 @@ class Token(NamedTuple):
     start: int
     end: int
     is_initial: bool
+    """Whether no word precedes the token."""
     analysis: Analysis
 
 
@@ -54,6 +55,10 @@ def copy_capitalization(source: str, text: str) -> str:
     return text[:1].upper() + text[1:] if is_capitalized(source) else text
 
 
+def _create_uninflected_reading(text: str, tag: str) -> Reading:
+    return Reading(Form(text, frozenset({tag})), lemma_keys=frozenset(), paradigm=())
+
+
 class Tokenizer:
     def __init__(self, lexicon: Lexicon, *, capitalizes_nouns: bool) -> None:
         self._lexicon = lexicon
@@ -62,18 +67,23 @@ class Tokenizer:
 
     def tokenize_sentence(self, sentence: str) -> list[Token]:
         """Return the tokens of `sentence` between two empty boundary tokens."""
+        # A capital marks a name only inside a sentence that has both cases.
         has_mixed_case = not sentence.isupper() and not sentence[1:].islower()
-        tokens = [Token("", 0, 0, False, self._get_analysis(SENTENCE_START, False))]
+        tokens = [self._create_boundary(SENTENCE_START, 0)]
         is_initial = True
         for start, end in self._find_spans(sentence):
             text = sentence[start:end]
             analysis = self._get_analysis(text, has_mixed_case and not is_initial)
             tokens.append(Token(text, start, end, is_initial, analysis))
             is_initial = is_initial and WORD not in analysis.keys
-        end = tokens[-1].end
-        return [*tokens, Token("", end, end, False, self._get_analysis(SENTENCE_END, False))]
+        return [*tokens, self._create_boundary(SENTENCE_END, tokens[-1].end)]
+
+    def _create_boundary(self, symbol: str, offset: int) -> Token:
+        analysis = self._get_analysis(symbol, is_case_significant=False)
+        return Token(text="", start=offset, end=offset, is_initial=False, analysis=analysis)
 
     def _find_spans(self, sentence: str) -> Iterator[tuple[int, int]]:
+        """An elided word that the lexicon lists, such as the "l'" of "l'eau", is its own token."""
         for match in _TOKEN.finditer(sentence):
             start, end = match.span()
             for apostrophe in _APOSTROPHE.finditer(sentence, start, end + 1):
@@ -89,17 +99,17 @@ class Tokenizer:
         word_keys = {word, *self._lexicon.get_shape_tags(word)}
         if word[0].isalnum():
             word_keys.add(WORD)
-        fallback_tag = UNKNOWN
-        if is_case_significant:
-            same_case = [
-                item for item in readings if is_capitalized(item.form.text) == is_capitalized(text)
-            ]
-            if same_case:
-                readings = same_case
-            elif is_capitalized(text):
-                readings, fallback_tag = [], NAME
-                word_keys.remove(word)
-        readings = readings or [Reading(Form(text, frozenset({fallback_tag})), frozenset(), ())]
+        same_case_readings = [
+            item for item in readings if is_capitalized(item.form.text) == is_capitalized(text)
+        ]
+        if is_case_significant and same_case_readings:
+            readings = same_case_readings
+        elif is_case_significant and is_capitalized(text):
+            # The "El" of "de El Salvador" must not match the literal "el" of a pattern.
+            word_keys.remove(word)
+            readings = [_create_uninflected_reading(text, NAME)]
+        elif not readings:
+            readings = [_create_uninflected_reading(text, UNKNOWN)]
         keyed = [(item.form.tags.union(item.lemma_keys, word_keys), item) for item in readings]
         return Analysis(word, keyed, frozenset().union(*(keys for keys, _ in keyed)))
 
