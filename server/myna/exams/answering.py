@@ -17,6 +17,7 @@ from myna.exams.progression import UPLOAD_GRACE_PERIOD, Progression
 from myna.exams.recordings import analyze_exam_recording, convert_upload
 from myna.exams.schemas.attempts import ExamAnswer, ExamAttemptState
 from myna.jobs import enqueue_after_commit
+from myna.media.recordings import store_recording
 from myna.resources import Resources
 from myna.speech.limits import RECOGNITION_RATE_LIMIT
 from myna.users.models import User
@@ -101,7 +102,7 @@ async def save_recording(resources: Resources, user: User, stage_id: UUID, data:
             return
         _require_open_upload(progression.attempt, stage)
         stage.recording_path = f"{get_attempt_prefix(user.id, stage.attempt_id)}/{stage.id}.mp3"
-        await resources.media_storage.write_file(stage.recording_path, mp3)
+        await store_recording(resources, user.id, stage.recording_path, mp3)
         enqueue_after_commit(
             progression.session, resources, analyze_exam_recording.__name__, stage.id
         )
