@@ -1,4 +1,4 @@
-from sqlmodel import Field, SQLModel
+from sqlmodel import Field, SQLModel, col
 
 from myna.columns import create_enum_column, create_json_column
 from myna.content.lessons import LessonFile
@@ -30,6 +30,9 @@ class Lesson(SQLModel, table=True):
     order: int
     title: LocalizedText = Field(sa_column=create_json_column(LocalizedText))
     content: LessonFile = Field(sa_column=create_json_column(LessonFile))
+
+
+COURSE_ORDER = (col(Module.level), col(Module.order), col(Lesson.order))
 
 
 class PlacementItemSet(SQLModel, table=True):

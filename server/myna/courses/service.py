@@ -2,12 +2,12 @@
 
 from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, and_
+from sqlalchemy import ColumnElement
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.billing.service import PremiumRequiredError, has_premium_access
-from myna.courses.models import Lesson, Module
+from myna.courses.models import COURSE_ORDER, Lesson, Module
 from myna.courses.schemas import LessonRead, LessonSummary, ModuleRead
 from myna.courses.steps import create_steps
 from myna.enrollments.service import get_learner_level
@@ -18,23 +18,21 @@ from myna.users.models import User
 FREE_MODULE_ORDER = 1
 
 
-async def create_open_module_filter(
+async def list_open_module_ids(
     session: AsyncSession, user: User, target_lang: TargetLanguage
-) -> ColumnElement[bool]:
-    """Return the SQL condition that selects the modules of `target_lang` open to `user`."""
-    is_in_course = col(Module.target_lang) == target_lang
-    if await has_premium_access(session, user):
-        return is_in_course
-    level = await get_learner_level(session, user.id, target_lang)
-    return and_(is_in_course, col(Module.order) == FREE_MODULE_ORDER, col(Module.level) <= level)
+) -> set[str]:
+    query = select(Module.id).where(Module.target_lang == target_lang)
+    if not await has_premium_access(session, user):
+        level = await get_learner_level(session, user.id, target_lang)
+        query = query.where(Module.order == FREE_MODULE_ORDER, Module.level <= level)
+    return set(await session.exec(query))
 
 
 async def get_open_module(session: AsyncSession, user: User, module_id: str) -> Module:
     module = await session.get(Module, module_id)
     if module is None:
         raise NotFoundError(f"no module with module_id={module_id}")
-    is_open = await create_open_module_filter(session, user, module.target_lang)
-    if not (await session.exec(select(is_open).where(Module.id == module_id))).one():
+    if module_id not in await list_open_module_ids(session, user, module.target_lang):
         raise PremiumRequiredError(f"module_id={module_id} is locked for tier=free")
     return module
 
@@ -60,8 +58,7 @@ async def list_modules(session: AsyncSession, target_lang: TargetLanguage) -> li
 async def list_lessons(session: AsyncSession, *conditions: ColumnElement[bool]) -> Sequence[Lesson]:
     """Return lessons in course order. `conditions` may refer to Lesson and Module."""
     query = select(Lesson).join(Module).where(*conditions)
-    course_order = (col(Module.level), col(Module.order), col(Lesson.order))
-    return (await session.exec(query.order_by(*course_order))).all()
+    return (await session.exec(query.order_by(*COURSE_ORDER))).all()
 
 
 async def get_open_lesson(session: AsyncSession, user: User, lesson_id: str) -> LessonRead:

@@ -5,16 +5,15 @@ from collections.abc import Sequence
 from functools import cache
 from pathlib import Path
 
-from sqlalchemy import func
 from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
-from myna.columns import ValidatedJson
-from myna.content.lessons import GrammarExample, VocabularyEntry
+from myna.content.lessons import VocabularyEntry
 from myna.content.phrases import load_starter_phrases
 from myna.content.reader import load_valid_content
-from myna.courses.models import Lesson, Module
-from myna.courses.service import create_open_module_filter
+from myna.courses.cache import get_published_course
+from myna.courses.service import list_open_module_ids
+from myna.courses.steps import list_example_sentences
 from myna.drills.glossary import VocabularyIndex
 from myna.drills.schemas import DrillPhrase
 from myna.drills.selection import Phrase, create_phrase, select_phrases
@@ -73,26 +72,16 @@ async def _list_course_material(
     session: AsyncSession, user: User, target_lang: TargetLanguage, levels: list[Level]
 ) -> tuple[list[Phrase], list[VocabularyEntry]]:
     """Return the example sentences of the open modules, and the vocabulary of all modules."""
-    lesson_rows = await session.exec(
-        select(
-            await create_open_module_filter(session, user, target_lang),
-            func.jsonb_extract_path(
-                Lesson.content, "grammar", "examples", type_=ValidatedJson(list[GrammarExample])
-            ),
-            func.jsonb_extract_path(
-                Lesson.content, "vocab", type_=ValidatedJson(list[VocabularyEntry])
-            ),
-        )
-        .join_from(Lesson, Module)
-        .where(Module.target_lang == target_lang, col(Module.level).in_(levels))
-    )
-    phrases: list[Phrase] = []
-    vocabulary: list[VocabularyEntry] = []
-    for is_open, grammar_examples, entries in lesson_rows:
-        vocabulary += entries
-        if is_open:
-            examples = [*grammar_examples, *(entry.example for entry in entries)]
-            phrases += [create_phrase(example.text, example.translation) for example in examples]
+    course = await get_published_course(session, target_lang)
+    lessons = [lesson for lesson in course.lessons if lesson.level in levels]
+    open_module_ids = await list_open_module_ids(session, user, target_lang)
+    phrases = [
+        create_phrase(example.text, example.translation)
+        for lesson in lessons
+        if lesson.module_id in open_module_ids
+        for example in list_example_sentences(lesson.content)
+    ]
+    vocabulary = [entry for lesson in lessons for entry in lesson.content.vocab]
     return phrases, vocabulary
 
 

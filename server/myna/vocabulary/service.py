@@ -3,16 +3,11 @@
 import hashlib
 from collections.abc import Sequence
 from datetime import date
-from itertools import chain
-from typing import Any
 
-from sqlalchemy import func
-from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.content.lessons import VocabularyEntry
-from myna.courses.models import Lesson, Module
+from myna.courses.cache import get_published_course
 from myna.languages import Level, TargetLanguage
 from myna.vocabulary.schemas import WordOfDay
 
@@ -25,7 +20,7 @@ async def list_words_of_day(
     if not entries:
         return []
     # Hash order mixes lessons and levels, and is the same in every process.
-    entries.sort(key=lambda entry: hashlib.sha256(entry["word"].encode()).digest())
+    entries.sort(key=lambda entry: hashlib.sha256(entry.word.encode()).digest())
     return [
         _create_word_of_day(day, target_lang, entries[day.toordinal() % len(entries)])
         for day in dates
@@ -40,22 +35,21 @@ def _list_adjacent_levels(level: Level) -> list[Level]:
 
 async def _list_vocabulary(
     session: AsyncSession, target_lang: TargetLanguage, levels: list[Level]
-) -> list[dict[str, Any]]:
-    """Return each word once, as JSON, because parsing every entry would block the event loop."""
-    query = (
-        select(func.jsonb_extract_path(Lesson.content, "vocab", type_=JSONB))
-        .join_from(Lesson, Module)
-        .where(Module.target_lang == target_lang, col(Module.level).in_(levels))
-        .order_by(Lesson.id)
-    )
-    entries = chain.from_iterable(await session.exec(query))
-    return list({entry["word"].casefold(): entry for entry in entries}.values())
+) -> list[VocabularyEntry]:
+    """Return each word once."""
+    course = await get_published_course(session, target_lang)
+    entries_by_word = {
+        entry.word.casefold(): entry
+        for lesson in course.lessons
+        if lesson.level in levels
+        for entry in lesson.content.vocab
+    }
+    return list(entries_by_word.values())
 
 
 def _create_word_of_day(
-    day: date, target_lang: TargetLanguage, entry_json: dict[str, Any]
+    day: date, target_lang: TargetLanguage, entry: VocabularyEntry
 ) -> WordOfDay:
-    entry = VocabularyEntry.model_validate(entry_json)
     return WordOfDay(
         **entry.model_dump(), date=day, target_lang=target_lang, definition=entry.translation
     )

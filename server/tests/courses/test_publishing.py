@@ -5,6 +5,7 @@ from sqlmodel import delete, select
 
 from dev.isolation import open_isolated_settings
 from myna.content.reader import InvalidContentError
+from myna.courses.cache import get_published_course
 from myna.courses.models import Module
 from myna.courses.packs import enqueue_pending_packs
 from myna.courses.publishing import publish_courses
@@ -37,6 +38,11 @@ async def list_published_modules(resources):
         return await list_modules(session, "es")
 
 
+async def get_cached_course(resources):
+    async with resources.database.open_transaction() as session:
+        return await get_published_course(session, "es")
+
+
 async def publish_again(resources, sample):
     await publish_courses(resources.database, sample.directory)
     return await list_published_modules(resources)
@@ -52,6 +58,19 @@ async def test_only_a_changed_module_gets_a_new_pack_version(resources, sample):
     sample.set_value(3, ["reading", "title"], "Otro título")
 
     assert [module.pack_version for module in await publish_again(resources, sample)] == [1, 2]
+
+
+async def test_unchanged_course_is_parsed_once(resources, sample):
+    assert await get_cached_course(resources) is await get_cached_course(resources)
+
+
+async def test_cached_course_follows_publishing(resources, sample):
+    await get_cached_course(resources)
+    sample.set_value(3, ["reading", "title"], "Otro título")
+
+    await publish_again(resources, sample)
+
+    assert (await get_cached_course(resources)).lessons[3].content.reading.title == "Otro título"
 
 
 async def test_lesson_moved_to_another_module_keeps_its_id(resources, sample):
