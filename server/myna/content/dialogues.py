@@ -113,13 +113,17 @@ class TutorQuestion(ContentModel):
     asks_for: Detail | None = None
     """The question is skipped when this detail is known."""
     is_open_ended: bool = False
-    """Any dish, job or place can be the answer, so the tutor quotes one that it does not know."""
+    """Any dish, job or place can be the answer, so the tutor accepts one that it does not know."""
     is_either_or: bool = False
     """The two reactions are opposites, so "not noisy" gets the one for "quiet"."""
     suggestions: list[Line] = Field(min_length=2, max_length=3)
     own_answer: Line
     """The tutor's reply to "And you?"."""
     reactions: list[Reaction]
+
+    @property
+    def is_yes_or_no(self) -> bool:
+        return any(reaction.answer for reaction in self.reactions)
 
 
 class TopicFile(Trigger):

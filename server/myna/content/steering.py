@@ -16,6 +16,7 @@ from myna.content.dialogues import (
     TutorQuestion,
 )
 from myna.content.fields import ContentId, ContentModel, MultilingualText
+from myna.languages import InterfaceLanguage
 
 Variants = Annotated[list[TemplateLine], Field(min_length=1)]
 """Used in rotation. A variant is skipped while one of its placeholders is unknown."""
@@ -107,6 +108,7 @@ class LinesFile(ContentModel):
     scenario_not_understood: Variants
     scenario_too_early: Variants
     scenario_acknowledgment: Variants
+    after_emergency: Variants
 
 
 class ReactionsFile(ContentModel):
@@ -117,6 +119,23 @@ class ReactionsFile(ContentModel):
     fallback: list[Reaction]
     """Given when none of the question's own applies."""
     about_tutor: list[Reaction]
+
+
+class SafetyResponse(ContentModel):
+    keywords: dict[InterfaceLanguage, KeywordList] = Field(min_length=len(InterfaceLanguage))
+    text: Line
+
+
+class EmergencyResponse(SafetyResponse):
+    note: Line
+    """Where to find help. It is shown in the interface language."""
+
+
+class SafetyFile(ContentModel):
+    """Responses that take precedence over everything else, with or without a language model."""
+
+    emergencies: list[EmergencyResponse]
+    refusals: list[SafetyResponse]
 
 
 class SubjectKind(StrEnum):

@@ -24,6 +24,7 @@ from myna.content.steering import (
     LanguageFile,
     LinesFile,
     ReactionsFile,
+    SafetyFile,
     Subject,
     SubjectsFile,
 )
@@ -36,6 +37,7 @@ class TutorContent:
     intents: IntentsFile
     lines: LinesFile
     reactions: ReactionsFile
+    safety: SafetyFile
     subjects: dict[str, Subject]
     foods: list[LocalizedText]
     follow_ups: list[TutorQuestion]
@@ -67,6 +69,7 @@ def load_tutor_content(reader: ContentReader) -> TutorContent:
         intents=loader.read_required_file("steering/intents.json", IntentsFile),
         lines=loader.read_required_file("steering/lines.json", LinesFile),
         reactions=loader.read_required_file("steering/reactions.json", ReactionsFile),
+        safety=loader.read_required_file("steering/safety.json", SafetyFile),
         foods=loader.read_required_file("steering/foods.json", FoodsFile).root,
         subjects={key: subject for file in subject_files for key, subject in file.root.items()},
         follow_ups=follow_ups,

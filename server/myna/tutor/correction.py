@@ -1,7 +1,8 @@
 """Builds the correction of a message from its fixed text."""
 
 import re
-from difflib import SequenceMatcher
+
+from rapidfuzz.distance import Levenshtein
 
 from myna.corrections.edits import CorrectionResult
 from myna.languages import InterfaceLanguage
@@ -54,14 +55,13 @@ def _list_words(text: str) -> list[str]:
 def _compute_changes(text: str, fixed_text: str) -> list[CorrectionChange]:
     old_parts = re.split(f"({_WORD.pattern})", text)
     new_parts = re.split(f"({_WORD.pattern})", fixed_text)
-    opcodes = SequenceMatcher(None, old_parts, new_parts, autojunk=False).get_opcodes()
     return [
         _create_change(
             text,
-            start=len("".join(old_parts[:old_start])),
-            end=len("".join(old_parts[:old_end])),
-            replacement="".join(new_parts[new_start:new_end]),
+            start=len("".join(old_parts[: opcode.src_start])),
+            end=len("".join(old_parts[: opcode.src_end])),
+            replacement="".join(new_parts[opcode.dest_start : opcode.dest_end]),
         )
-        for operation, old_start, old_end, new_start, new_end in opcodes
-        if operation != "equal"
+        for opcode in Levenshtein.opcodes(old_parts, new_parts)
+        if opcode.tag != "equal"
     ]

@@ -21,7 +21,7 @@ from myna.tutor.audio import create_message_read
 from myna.tutor.interface import TutorRequest
 from myna.tutor.library import TutorDep, TutorLibraryDep
 from myna.tutor.models import ChatMessage, ChatThread
-from myna.tutor.schemas import TutorMessageCreate, TutorReplyRead
+from myna.tutor.schemas import TutorMessageCreate, TutorReplyRead, TutorUsageRead
 from myna.tutor.usage import count_message, get_usage, require_remaining_message
 from myna.users.models import User
 from myna.users.service import lock_user
@@ -43,7 +43,7 @@ class ExchangeService:
         async with database.open_transaction() as session:
             thread = await threads.get_thread(session, user, body.thread_id)
             if message := await _find_stored_reply(session, body):
-                return await self._create_reply_read(session, user, thread, message)
+                return self._create_reply_read(thread, message, await get_usage(session, user))
             request = await self._load_request(session, user, thread, body)
             require_remaining_message(await get_usage(session, user))
 
@@ -52,12 +52,13 @@ class ExchangeService:
         async with database.open_transaction() as session:
             await lock_user(session, user)
             thread = await threads.get_thread(session, user, body.thread_id)
-            message = await _find_stored_reply(session, body)
-            if message is None:
-                await count_message(session, user)
-                threads.add_learner_message(session, thread, body.id, body.text)
-                message = threads.add_reply(session, thread, _derive_reply_id(body.id), reply)
-            return await self._create_reply_read(session, user, thread, message)
+            # A concurrent retry may have stored its reply in the meantime.
+            if message := await _find_stored_reply(session, body):
+                return self._create_reply_read(thread, message, await get_usage(session, user))
+            usage = await count_message(session, user)
+            threads.add_learner_message(session, thread, body.id, body.text)
+            message = threads.add_reply(session, thread, _derive_reply_id(body.id), reply)
+            return self._create_reply_read(thread, message, usage)
 
     async def _load_request(
         self, session: AsyncSession, user: User, thread: ChatThread, body: TutorMessageCreate
@@ -66,17 +67,20 @@ class ExchangeService:
         latest_messages = await threads.list_messages(
             session, thread, thread.message_count, MAX_HISTORY_MESSAGE_COUNT
         )
+        hard_words: Sequence[str] = []
+        if self._tutor.uses_hard_words:
+            hard_words = await _list_hard_words(session, user, context.target_language)
         return TutorRequest(
             context=context,
             text=body.text,
             is_spoken=body.is_spoken,
             reference=await self._library.get_reference(session, context.target_language),
             history=latest_messages[::-1],
-            hard_words=await _list_hard_words(session, user, context.target_language),
+            hard_words=hard_words,
         )
 
-    async def _create_reply_read(
-        self, session: AsyncSession, user: User, thread: ChatThread, message: ChatMessage
+    def _create_reply_read(
+        self, thread: ChatThread, message: ChatMessage, usage: TutorUsageRead
     ) -> TutorReplyRead:
         scenario = self._library.content.scenarios.get(thread.scenario_id or "")
         completed_goal_ids = thread.state.completed_goal_ids
@@ -86,7 +90,7 @@ class ExchangeService:
             completed_goal_ids=completed_goal_ids,
             is_scenario_complete=scenario is not None
             and all(goal.id in completed_goal_ids for goal in scenario.goals),
-            usage=await get_usage(session, user),
+            usage=usage,
         )
 
 

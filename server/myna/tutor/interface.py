@@ -21,6 +21,12 @@ class TutorContext:
     scenario: ScenarioFile | None
     state: DialogueState
 
+    @property
+    def learner_languages(self) -> list[InterfaceLanguage]:
+        """The target language and, when it differs, the interface language."""
+        languages = [InterfaceLanguage(self.target_language), self.interface_language]
+        return list(dict.fromkeys(languages))
+
 
 @dataclass(frozen=True)
 class TutorRequest:
@@ -45,6 +51,8 @@ class TutorReply:
 
 
 class Tutor(Protocol):
+    uses_hard_words: bool
+
     async def create_reply(self, request: TutorRequest) -> TutorReply: ...
 
 

@@ -13,7 +13,8 @@ from myna.language_model import LanguageModel
 from myna.languages import InterfaceLanguage
 from myna.schemas import Schema
 from myna.tutor.correction import verify_correction
-from myna.tutor.interface import Tutor, TutorContext, TutorReply, TutorRequest, translate_line
+from myna.tutor.interface import TutorContext, TutorReply, TutorRequest, translate_line
+from myna.tutor.rules.tutor import RuleBasedTutor
 from myna.tutor.schemas import ChatRole, TranslatedPhrase
 from myna.tutor.state import DialogueState
 
@@ -58,12 +59,18 @@ class GeneratedReply(Schema):
 
 
 class LanguageModelTutor:
-    def __init__(self, model: LanguageModel, topics: dict[str, TopicFile], fallback: Tutor) -> None:
+    uses_hard_words = True
+
+    def __init__(
+        self, model: LanguageModel, topics: dict[str, TopicFile], fallback: RuleBasedTutor
+    ) -> None:
         self._model = model
         self._topics = topics
         self._fallback = fallback
 
     async def create_reply(self, request: TutorRequest) -> TutorReply:
+        if self._fallback.needs_safety_response(request):
+            return await self._fallback.create_reply(request)
         messages = list(self._create_messages(request))
         output = await self._model.generate_output(messages, GeneratedReply)
         if output is None:
@@ -111,8 +118,7 @@ def _create_phrase(context: TutorContext, text: str, translation: str) -> Transl
 
 
 def _advance_state(context: TutorContext, claimed_goal_ids: list[str]) -> DialogueState:
-    state = context.state.model_copy(deep=True)
-    state.turn_count += 1
+    state = context.state.start_next_turn()
     # After a later failure, the rule-based tutor must not expect an answer to its own question.
     state.question_id = None
     for goal in context.scenario.goals if context.scenario else []:

@@ -1,20 +1,18 @@
 """The tutor's content and indexes, which each process loads once."""
 
 import asyncio
-from functools import cache
 from pathlib import Path
+from threading import Lock
 from typing import Annotated
 
 from fastapi import Depends
-from sqlmodel import col, select
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.content.dialogues import ScenarioFile, TopicFile
 from myna.content.reader import load_valid_content
 from myna.content.tutor import load_tutor_content
 from myna.corrections.corrector import get_corrector
-from myna.courses.models import Module
-from myna.courses.service import list_lessons
+from myna.courses.cache import PublishedCourse, get_published_course
 from myna.dependencies import ResourcesDep
 from myna.errors import NotFoundError
 from myna.language_model import get_language_model
@@ -23,8 +21,8 @@ from myna.tutor.interface import Tutor
 from myna.tutor.language_model_tutor import LanguageModelTutor
 from myna.tutor.reference.course_reference import CourseReference
 from myna.tutor.rules.tutor import RuleBasedTutor
-from myna.tutor.text.language_detection import load_word_zipfs
 from myna.tutor.text.tokenizer import Tokenizer
+from myna.tutor.text.vocabulary import load_lemmas, load_word_zipfs
 
 
 class TutorLibrary:
@@ -34,7 +32,7 @@ class TutorLibrary:
         corrector = get_corrector(content_directory)
         self.rule_based_tutor = RuleBasedTutor(self.content, corrector, self.tokenizers)
         self._references: dict[TargetLanguage, CourseReference] = {}
-        self._content_hashes: dict[TargetLanguage, set[str]] = {}
+        self._courses: dict[TargetLanguage, PublishedCourse] = {}
 
     def get_scenario(self, scenario_id: str) -> ScenarioFile:
         if scenario_id not in self.content.scenarios:
@@ -49,30 +47,39 @@ class TutorLibrary:
     async def get_reference(
         self, session: AsyncSession, language: TargetLanguage
     ) -> CourseReference:
-        """Reads the lessons again only when publishing has changed them."""
-        is_in_course = col(Module.target_lang) == language
-        content_hashes = set(await session.exec(select(Module.content_hash).where(is_in_course)))
-        if self._content_hashes.get(language) != content_hashes:
-            lessons = [lesson.content for lesson in await list_lessons(session, is_in_course)]
+        """Return the same reference until publishing changes the course."""
+        course = await get_published_course(session, language)
+        if self._courses.get(language) is not course:
+            lessons = [lesson.content for lesson in course.lessons]
             reference = CourseReference(language, lessons, self.content.phrasebook, self.tokenizers)
             self._references[language] = reference
-            self._content_hashes[language] = content_hashes
+            self._courses[language] = course
         return self._references[language]
 
 
-load_tutor_library = cache(TutorLibrary)
+_libraries: dict[Path, TutorLibrary] = {}
+_loading_lock = Lock()
+
+
+def load_tutor_library(content_directory: Path) -> TutorLibrary:
+    with _loading_lock:
+        if content_directory not in _libraries:
+            _libraries[content_directory] = TutorLibrary(content_directory)
+        return _libraries[content_directory]
 
 
 def warm_up_tutor(content_directory: Path) -> None:
     """Load the content and dictionaries, so that the first message does not wait for them."""
-    load_tutor_library(content_directory)
+    library = load_tutor_library(content_directory)
     for language in InterfaceLanguage:
         load_word_zipfs(language)
-    get_corrector(content_directory).warm_up()
+        load_lemmas(language)
+    library.rule_based_tutor.warm_up()
 
 
 async def get_tutor_library(resources: ResourcesDep) -> TutorLibrary:
-    return await asyncio.to_thread(load_tutor_library, resources.settings.content_directory)
+    directory = resources.settings.content_directory
+    return _libraries.get(directory) or await asyncio.to_thread(load_tutor_library, directory)
 
 
 TutorLibraryDep = Annotated[TutorLibrary, Depends(get_tutor_library)]

@@ -10,6 +10,7 @@ from myna.tutor.library import TutorLibrary
 from myna.tutor.reference.phrase_index import PhraseEntry
 from myna.tutor.rules.lookups import extract_query
 from myna.tutor.schemas import PhraseRead, PhraseSearch, PhraseSearchResult
+from myna.tutor.text.utterance import Utterance
 
 
 async def find_phrases(
@@ -18,7 +19,7 @@ async def find_phrases(
     async with resources.database.open_transaction() as session:
         reference = await library.get_reference(session, body.target_lang)
     tokenizer = library.tokenizers[language]
-    query = extract_query(body.text, tokenizer, tokenizer.settings.translation_requests)
+    query = extract_query(Utterance(body.text, tokenizer), tokenizer.settings.translation_requests)
     languages = [language, InterfaceLanguage(body.target_lang)]
     matches = await asyncio.to_thread(reference.search_phrases, query or body.text, languages)
     phrases = [

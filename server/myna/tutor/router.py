@@ -2,7 +2,7 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Depends, Path, Query, Response
-from limits import RateLimitItemPerMinute
+from limits import RateLimitItemPerDay, RateLimitItemPerMinute
 
 from myna.auth.dependencies import CurrentUser
 from myna.billing.dependencies import PremiumUser
@@ -35,6 +35,8 @@ from myna.tutor.usage import get_usage
 from myna.users.models import User
 
 TUTOR_RATE_LIMIT = RateLimitItemPerMinute(120, namespace="tutor")
+# Opening messages are stored but cost nothing, so the free tier's limit does not bound them.
+OPENING_RATE_LIMIT = RateLimitItemPerDay(1000, namespace="tutor_opening")
 MAX_POSITION = 2**31 - 1
 
 router = APIRouter(tags=["tutor"])
@@ -46,10 +48,16 @@ async def get_rate_limited_user(user: CurrentUser, resources: ResourcesDep) -> U
 
 
 RateLimitedUser = Annotated[User, Depends(get_rate_limited_user)]
+
+
+async def count_opening(user: RateLimitedUser, resources: ResourcesDep) -> None:
+    await resources.rate_limiter.count_request(OPENING_RATE_LIMIT, user.id)
+
+
 ThreadId = Annotated[UUID, Path(alias="threadId")]
 
 
-@router.post("/tutor/threads")
+@router.post("/tutor/threads", dependencies=[Depends(count_opening)])
 async def create_tutor_thread(
     user: RateLimitedUser,
     session: SessionDep,
@@ -95,7 +103,7 @@ async def list_tutor_messages(
     )
 
 
-@router.post("/tutor/threads/{threadId}/topic")
+@router.post("/tutor/threads/{threadId}/topic", dependencies=[Depends(count_opening)])
 async def switch_tutor_topic(
     thread_id: ThreadId,
     body: TutorTopicSwitch,

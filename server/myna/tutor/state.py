@@ -18,10 +18,17 @@ class DialogueState(BaseModel):
     """The question that awaits an answer."""
     was_misunderstood: bool = False
     """Whether an answer to that question has already gone unrecognized."""
+    is_emergency: bool = False
+    """Whether the last reply was an emergency response."""
     asked_question_ids: list[str] = []
     remarked_subject_ids: list[str] = []
     details: dict[str, LocalizedText] = {}
     completed_goal_ids: list[str] = []
+
+    def start_next_turn(self) -> Self:
+        """Return a copy that the next reply may change."""
+        update = {"turn_count": self.turn_count + 1, "is_emergency": False}
+        return self.model_copy(update=update, deep=True)
 
     def merge_progress(self, stored: Self) -> Self:
         """Keep the progress of a concurrent message that was stored first."""

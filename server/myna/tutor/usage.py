@@ -33,12 +33,7 @@ def compute_reset_time(usage: DailyUsage, current_timezone: str) -> datetime:
 
 async def get_usage(session: AsyncSession, user: User) -> TutorUsageRead:
     usage = await _get_current_usage(session, user)
-    is_limited = not await has_premium_access(session, user)
-    return TutorUsageRead(
-        daily_limit=DAILY_MESSAGE_LIMIT if is_limited else None,
-        remaining_count=max(0, DAILY_MESSAGE_LIMIT - usage.tutor_messages) if is_limited else None,
-        resets_at=compute_reset_time(usage, user.timezone),
-    )
+    return _create_usage_read(usage, user, is_limited=not await has_premium_access(session, user))
 
 
 def require_remaining_message(usage: TutorUsageRead) -> None:
@@ -49,13 +44,23 @@ def require_remaining_message(usage: TutorUsageRead) -> None:
         )
 
 
-async def count_message(session: AsyncSession, user: User) -> None:
-    """The caller must hold `lock_user`, which makes the check and the increment atomic."""
-    usage = await get_usage(session, user)
-    require_remaining_message(usage)
-    if usage.daily_limit is not None:
-        daily_usage = await session.merge(await _get_current_usage(session, user))
-        daily_usage.tutor_messages += 1
+async def count_message(session: AsyncSession, user: User) -> TutorUsageRead:
+    """Return the new usage. `lock_user` must be held, to make the check and the count atomic."""
+    usage = await _get_current_usage(session, user)
+    is_limited = not await has_premium_access(session, user)
+    if is_limited:
+        require_remaining_message(_create_usage_read(usage, user, is_limited))
+        usage = await session.merge(usage)
+        usage.tutor_messages += 1
+    return _create_usage_read(usage, user, is_limited)
+
+
+def _create_usage_read(usage: DailyUsage, user: User, is_limited: bool) -> TutorUsageRead:
+    return TutorUsageRead(
+        daily_limit=DAILY_MESSAGE_LIMIT if is_limited else None,
+        remaining_count=max(0, DAILY_MESSAGE_LIMIT - usage.tutor_messages) if is_limited else None,
+        resets_at=compute_reset_time(usage, user.timezone),
+    )
 
 
 async def _get_current_usage(session: AsyncSession, user: User) -> DailyUsage:

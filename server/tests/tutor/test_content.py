@@ -73,6 +73,7 @@ def list_spoken_lines(content):
     lines = [line for _, variants in content.lines for line in variants]
     lines += [subject.remark for subject in content.subjects.values() if subject.remark]
     lines += [topic.introduction for topic in content.topics.values()]
+    lines += [item.text for item in [*content.safety.emergencies, *content.safety.refusals]]
     lines += [row.example for row in content.phrasebook]
     for question in content.questions.values():
         lines += [question.text, question.own_answer, *question.suggestions]

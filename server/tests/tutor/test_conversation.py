@@ -10,7 +10,7 @@ import pytest
         ("en", "like-cooking", "No, cooking takes too long.", "Eating is the best part"),
         ("en", "coffee-or-tea", "coffee is fine but i prefer tea", "A cup of tea"),
         ("en", "coffee-or-tea", "both", "Why choose"),
-        ("en", "hobby", "I like origami", "Ah, origami!"),
+        ("en", "hobby", "I like origami", "That's new to me"),
         ("en", "hobby", "I hate tennis", "Ah, tennis: not your thing"),
         ("en", "have-pet", "My dog died last week", "very sorry"),
         ("en", "job-liking", "It can be stressful but I find it rewarding", "worth a lot"),
@@ -34,6 +34,11 @@ def test_reaction_fits_the_answer(start_dialogue, language, question_id, text, e
         ("your-name", "Oluwaseun", ["Oluwaseun"]),
         ("your-name", "I'm tired", []),
         ("your-name", "Oui", []),
+        ("your-name", "Stop", []),
+        ("your-name", "idk", []),
+        ("your-name", "i'm hopeless", []),
+        ("your-name", "john", ["John"]),
+        ("your-name", "I'm Rose", ["Rose"]),
         ("where-you-live", "i live in a big apartment", []),
         ("where-you-live", "I don't live in Paris", []),
         ("favorite-food", "I don't like fish, I love sushi", ["sushi"]),
@@ -113,6 +118,9 @@ def test_opening_question_fits_the_level(start_dialogue, level, expected):
         ("hablemos de viajes", "¿Te gusta viajar?"),
         ("quiero hablar de astrofísica", "no tengo preguntas sobre eso"),
         ("hola", "¡Hola!"),
+        ("¿Todo bien?", "muy bien"),
+        ("¿Qué puedes hacer?", "corrijo tus errores"),
+        ("I don't understand", "Puedes responder así: Sí, tengo un perro."),
         ("muchas gracias", "¡De nada!"),
         ("hasta luego", "¡Adiós!"),
         ("tengo un perro y tu", "tengo un amigo caracol"),
@@ -132,6 +140,10 @@ def test_steering_word_inside_an_answer_is_not_a_request(start_dialogue):
     reply = start_dialogue("en", "hobby").send_message("I read books and repeat new words")
 
     assert reply.text.startswith("Reading is a great way")
+
+
+def test_relative_clause_is_not_a_lookup_request(start_dialogue):
+    assert start_dialogue("es", "hobby").send_message("El tenis, que es divertido").note is None
 
 
 def test_simpler_question_comes_from_the_range_below(start_dialogue):
@@ -158,6 +170,17 @@ def test_other_language_gets_help_in_the_interface_language(start_dialogue):
 
     assert "Как вас зовут?" in reply.note
     assert reply.correction is None
+
+
+@pytest.mark.parametrize("text", ["What?", "bye", "English please"])
+def test_word_of_the_interface_language_is_not_a_name(start_dialogue, text):
+    assert start_dialogue("es").send_message(text).state.details == {}
+
+
+def test_learners_name_is_not_respelled(start_dialogue):
+    reply = start_dialogue("de").send_message("Sanne")
+
+    assert (reply.state.details["name"]["de"], reply.correction) == ("Sanne", None)
 
 
 def test_loanword_is_not_another_language(start_dialogue):

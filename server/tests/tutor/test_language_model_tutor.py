@@ -84,6 +84,13 @@ async def test_learner_text_occurs_only_in_user_messages(create_reply, server):
     assert {item["role"] for item in messages if "{{ marker }}" in item["content"]} == {"user"}
 
 
+async def test_emergency_is_answered_without_the_model(create_reply, server):
+    reply = await create_reply("quiero morir")
+
+    assert "emergency number" in reply.note
+    assert server.requests == []
+
+
 async def test_unknown_goal_is_ignored(create_reply, server):
     server.content = build_output(completedGoalIds=["greet", "greet", "rob-the-bank"])
 

@@ -2,7 +2,9 @@ import asyncio
 from uuid import uuid4
 
 import pytest
+from limits import RateLimitItemPerDay
 
+from myna.tutor import router
 from tests.tutor.chat import create_thread, get_remaining_count, list_messages, post_message
 
 
@@ -105,6 +107,13 @@ async def test_retried_topic_switch_adds_one_message(learner, thread_id):
     await switch_topic(learner, thread_id, message_id=message_id)
 
     assert len(await list_messages(learner, thread_id)) == 2
+
+
+async def test_openings_past_the_daily_rate_limit_are_refused(learner, monkeypatch):
+    monkeypatch.setattr(router, "OPENING_RATE_LIMIT", RateLimitItemPerDay(1))
+    thread_id = await create_thread(learner)
+
+    assert (await switch_topic(learner, thread_id)).json()["code"] == "rate_limit_exceeded"
 
 
 async def test_unknown_topic_is_not_found(learner, thread_id):

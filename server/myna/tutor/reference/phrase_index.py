@@ -7,11 +7,10 @@ from dataclasses import dataclass
 
 from rapidfuzz import fuzz, process
 from rapidfuzz.distance import OSA
-from simplemma.strategies.dictionaries import LOW_MEMORY_DICTIONARY_FACTORY
 
 from myna.languages import LocalizedText
-from myna.tutor.text.language_detection import UNLISTED_WORD_ZIPF, load_word_zipfs
 from myna.tutor.text.tokenizer import Tokenizer
+from myna.tutor.text.vocabulary import UNLISTED_WORD_ZIPF, load_lemmas, load_word_zipfs
 
 MAX_RESULT_COUNT = 3
 # Longer phrases with equal lemmas can differ in tense or person.
@@ -48,7 +47,7 @@ class PhraseIndex:
         self, wordings: Iterable[tuple[str, PhraseEntry]], language: str, tokenizer: Tokenizer
     ) -> None:
         self._tokenizer = tokenizer
-        self._lemmas = LOW_MEMORY_DICTIONARY_FACTORY.get_dictionary(language)
+        self._lemmas = load_lemmas(language)
         self._zipfs = load_word_zipfs(language)
         self._entries_by_words: dict[str, list[PhraseEntry]] = defaultdict(list)
         self._entries_by_lemmas: dict[str, list[PhraseEntry]] = defaultdict(list)

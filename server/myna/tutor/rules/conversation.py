@@ -80,8 +80,7 @@ def _follow_request(reply: ReplyBuilder, message: Message) -> bool:
     question = reply.pending_question
     if message.find_keywords(intents.goodbye):
         reply.add_variant(lines.goodbye)
-        reply.state.question_id = None
-        reply.suggestions = []
+        reply.clear_question()
     elif question and message.is_request(intents.repeat):
         reply.add_variant(lines.repeat)
         reply.add_line(question.text)

@@ -6,28 +6,35 @@ from myna.content.dialogues import Detail
 from myna.languages import LocalizedText
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
-from myna.tutor.text.language_detection import load_word_zipfs
 from myna.tutor.text.utterance import Span, collect_indexes
+from myna.tutor.text.vocabulary import is_common_word, load_word_zipfs
 
 MAX_PROPER_NOUN_WORD_COUNT = {Detail.NAME: 1, Detail.CITY: 2}
 MAX_PROPER_NOUN_LENGTH = 30
 MAX_PROPER_NOUN_ZIPF = 5.2
 MAX_BARE_ANSWER_WORD_COUNT = 4
 PLACE_SUBJECT_ID = "place-name"
+LANGUAGE_SUBJECT_ID = "language-name"
 
 
 def capture_name_and_city(reply: ReplyBuilder, message: Message) -> bool:
     """Acknowledge and remember the details that `message` states. Return whether it has any."""
     lines = reply.content.lines
     acknowledgments = {Detail.NAME: lines.name_captured, Detail.CITY: lines.city_captured}
+    proper_nouns = find_proper_nouns(reply, message)
+    for detail, value in proper_nouns.items():
+        reply.state.details[detail] = create_untranslated_text(value)
+        reply.add_variant(acknowledgments[detail])
+    return bool(proper_nouns)
+
+
+def find_proper_nouns(reply: ReplyBuilder, message: Message) -> dict[Detail, str]:
     expected_detail = reply.pending_question.asks_for if reply.pending_question else None
-    has_detail = False
-    for detail, acknowledgment in acknowledgments.items():
-        if value := find_proper_noun(reply, message, detail, detail == expected_detail):
-            reply.state.details[detail] = create_untranslated_text(value)
-            reply.add_variant(acknowledgment)
-            has_detail = True
-    return has_detail
+    return {
+        detail: value
+        for detail in (Detail.NAME, Detail.CITY)
+        if (value := find_proper_noun(reply, message, detail, detail == expected_detail))
+    }
 
 
 def find_food(reply: ReplyBuilder, message: Message) -> LocalizedText | None:
@@ -74,8 +81,10 @@ def _find_bare_answer(reply: ReplyBuilder, message: Message) -> Span | None:
         return None
     intents = reply.content.intents
     # The keywords of every language apply, since a beginner may answer "yes" in their own.
-    for intent in [intents.yes, intents.no, intents.thanks, intents.greeting]:
-        spans = message.find_spans(", ".join(intent.values()))
+    language_names = reply.content.subjects[LANGUAGE_SUBJECT_ID].keywords
+    other_answers = [intents.yes, intents.no, intents.thanks, intents.greeting, language_names]
+    for keywords in filter(None, other_answers):
+        spans = message.find_spans(", ".join(keywords.values()))
         if indexes[0] in collect_indexes(spans):
             return None
     is_capitalized = message.get_original_text(Span(1, 2)).istitle()
@@ -94,6 +103,8 @@ def _trim_slot(
             return place
     common_indexes = message.function_word_indexes | collect_indexes(message.negations)
     if not allows_common_noun:
+        if _is_common_word_at(reply, message, slot.start):
+            return None
         for subject in reply.content.subjects.values():
             spans = message.find_mentions(subject)
             # A keyword such as "going to *" also matches a place that the tutor does not know.
@@ -107,3 +118,10 @@ def _trim_slot(
     indexes = list(takewhile(lambda index: index not in common_indexes, slot.indexes))
     word_count = min(len(indexes), MAX_PROPER_NOUN_WORD_COUNT[detail])
     return Span(slot.start, slot.start + word_count) if word_count else None
+
+
+def _is_common_word_at(reply: ReplyBuilder, message: Message, index: int) -> bool:
+    word = message.get_original_text(Span(index, index + 1))
+    # A keyboard capitalizes the first word by itself, so only a later capital marks a name.
+    is_marked_as_name = word.istitle() and index > min(message.word_indexes)
+    return not is_marked_as_name and is_common_word(word, reply.context.learner_languages)

@@ -10,7 +10,6 @@ from myna.tutor.text.tokenizer import fold_word
 from myna.tutor.text.utterance import Span
 
 MIN_QUESTION_SIMILARITY = 94
-# "Pizza?" is a hesitant answer.
 MIN_QUESTION_WORD_COUNT = 3
 
 
@@ -19,13 +18,25 @@ def split_question(reply: ReplyBuilder, message: Message) -> tuple[Message, Mess
     intents = reply.content.intents
     spans = message.find_keywords(intents.return_question) + message.find_keywords(intents.question)
     starts = [span.start for span in spans]
-    if message.text.endswith("?") and message.word_count >= MIN_QUESTION_WORD_COUNT:
+    if message.text.endswith("?") and not _is_hesitant_answer(reply, message):
         indexes = message.word_indexes
         starts.append(max(index for index in indexes if index - 1 not in indexes))
     if not starts:
         return message, None
     statement = message.get_original_text(Span(0, min(starts)))
     return message.parse_text(statement), message.parse_text(message.text[len(statement) :])
+
+
+def _is_hesitant_answer(reply: ReplyBuilder, message: Message) -> bool:
+    """Tell "A dog?" from the equally short question "Ça va ?"."""
+    if message.word_count >= MIN_QUESTION_WORD_COUNT:
+        return False
+    return not any(
+        len(span.indexes) > 1
+        for fact in reply.content.reactions.about_tutor
+        if fact.keywords
+        for span in message.find_keywords(fact.keywords)
+    )
 
 
 def answer_question(reply: ReplyBuilder, question: Message) -> None:

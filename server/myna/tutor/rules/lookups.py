@@ -13,13 +13,12 @@ from myna.tutor.text.tokenizer import Tokenizer
 from myna.tutor.text.utterance import Span, Utterance, collect_indexes
 
 
-def extract_query(text: str, tokenizer: Tokenizer, request_keywords: str) -> str | None:
+def extract_query(utterance: Utterance, request_keywords: str) -> str | None:
     """Return "dog" for "How do you say dog in Spanish?"."""
-    utterance = Utterance(text, tokenizer)
     slot = utterance.find_slot(request_keywords)
     if slot is None:
         return None
-    fillers = utterance.find_spans(tokenizer.settings.lookup_fillers)
+    fillers = utterance.find_spans(utterance.tokenizer.settings.lookup_fillers)
     indexes = set(slot.indexes) - collect_indexes(fillers)
     return utterance.get_original_text(Span(min(indexes), max(indexes) + 1)) if indexes else None
 
@@ -28,36 +27,45 @@ def answer_lookup(
     reply: ReplyBuilder, request: TutorRequest, tokenizers: dict[str, Tokenizer]
 ) -> bool:
     """Return whether the message was a lookup request."""
-    target = InterfaceLanguage(reply.context.target_language)
-    interface = reply.context.interface_language
+    languages = reply.context.learner_languages
     reference = request.reference
-    for language in dict.fromkeys([target, interface]):
-        tokenizer = tokenizers[language]
-        settings = tokenizer.settings
-        if query := extract_query(request.text, tokenizer, settings.translation_requests):
-            _add_translation(reply, reference.search_phrases(query, [interface, target]))
-        elif query := extract_query(request.text, tokenizer, settings.grammar_requests):
+    for language in languages:
+        settings = tokenizers[language].settings
+        utterance = Utterance(request.text, tokenizers[language])
+        if query := extract_query(utterance, settings.translation_requests):
+            _add_translation(reply, reference.search_phrases(query, languages[::-1]))
+        elif query := extract_query(utterance, settings.grammar_requests):
             _add_grammar_note(reply, reference.find_grammar_note(query, language))
-        elif query := extract_query(request.text, tokenizer, settings.meaning_requests):
+        elif query := extract_query(utterance, settings.meaning_requests):
             _explain_term(reply, request, query, language, is_certain=True)
-        elif query := extract_query(request.text, tokenizer, settings.possible_meaning_requests):
-            _explain_term(reply, request, query, language, is_certain=len(query.split()) == 1)
-        elif _has_lookup_wording(request.text, tokenizer):
-            # The request names no term, as in "What does that mean?".
+        elif query := _extract_possible_term(utterance):
+            _explain_term(reply, request, query, language, is_certain=query.isalpha())
+        elif _is_request_without_term(utterance):
             _explain_last_message(reply, request)
         if not reply.is_empty:
             return True
     return False
 
 
-def _has_lookup_wording(text: str, tokenizer: Tokenizer) -> bool:
-    settings = tokenizer.settings
+def _extract_possible_term(utterance: Utterance) -> str | None:
+    """Without accents, the clause in "el tenis, que es divertido" is worded like "¿Qué es…?"."""
+    keywords = utterance.tokenizer.settings.possible_meaning_requests
+    is_at_start = any(span.start == 1 for span in utterance.find_spans(keywords))
+    return extract_query(utterance, keywords) if is_at_start or "?" in utterance.text else None
+
+
+def _is_request_without_term(utterance: Utterance) -> bool:
+    """As in "What does that mean?"."""
+    settings = utterance.tokenizer.settings
     keyword_lists = [
         settings.translation_requests,
         settings.meaning_requests,
         settings.possible_meaning_requests,
     ]
-    return any(map(Utterance(text, tokenizer).find_spans, keyword_lists))
+    return any(
+        utterance.find_spans(keywords) and not extract_query(utterance, keywords)
+        for keywords in keyword_lists
+    )
 
 
 def _explain_last_message(reply: ReplyBuilder, request: TutorRequest) -> None:
@@ -81,8 +89,7 @@ def _explain_term(
     is_certain: bool,
 ) -> None:
     """An unknown term is reported only when the message `is_certain` to be a lookup request."""
-    languages = [InterfaceLanguage(reply.context.target_language), reply.context.interface_language]
-    matches = request.reference.search_phrases(query, languages)
+    matches = request.reference.search_phrases(query, reply.context.learner_languages)
     if matches.is_match:
         _add_meaning(reply, matches)
     elif note := request.reference.find_grammar_note(query, language, requires_heading=True):

@@ -25,7 +25,7 @@ class Message(Utterance):
         self._intents = content.intents
 
     def parse_text(self, text: str) -> "Message":
-        return Message(text, self._tokenizer, self._language, self._content)
+        return Message(text, self.tokenizer, self._language, self._content)
 
     def extract_first_clause(self) -> "Message":
         ends = [index + 1 for index in self.word_indexes if index + 1 not in self.word_indexes]

@@ -36,8 +36,12 @@ def ask_next_question(reply: ReplyBuilder, follow_up_id: str | None = None) -> N
 
 def simplify_question(reply: ReplyBuilder, question: TutorQuestion) -> None:
     if not _ask_simpler_question(reply):
-        reply.add_variant(reply.content.lines.example_answer, question.suggestions[0])
-        reply.add_question_translation()
+        add_example_answer(reply, question)
+
+
+def add_example_answer(reply: ReplyBuilder, question: TutorQuestion) -> None:
+    reply.add_variant(reply.content.lines.example_answer, question.suggestions[0])
+    reply.add_question_translation()
 
 
 def _ask_simpler_question(reply: ReplyBuilder) -> bool:
@@ -71,8 +75,7 @@ def open_next_topic(reply: ReplyBuilder) -> None:
         open_topic(reply, topic)
     else:
         reply.add_variant(reply.content.lines.questions_exhausted)
-        reply.state.question_id = None
-        reply.suggestions = []
+        reply.clear_question()
 
 
 def _ask_question(reply: ReplyBuilder, question: TutorQuestion) -> None:

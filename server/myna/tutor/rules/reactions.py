@@ -1,5 +1,7 @@
 """Reacts to what an answer says, trying the most specific reading first."""
 
+from typing import NamedTuple
+
 from myna.content.dialogues import Detail, Polarity, Reaction, TutorQuestion
 from myna.content.steering import SubjectKind
 from myna.tutor.rules.details import capture_name_and_city
@@ -7,13 +9,24 @@ from myna.tutor.rules.message import Message
 from myna.tutor.rules.remarks import (
     MAX_STATEMENT_WORD_COUNT,
     Recognition,
-    quote_unknown_thing,
+    acknowledge_unknown_thing,
     react_to_content,
     react_to_food,
     remark_on_possession,
     remark_on_subject,
 )
 from myna.tutor.rules.reply_builder import ReplyBuilder
+from myna.tutor.text.utterance import Span
+
+
+class _Rank(NamedTuple):
+    """The lowest rank wins, and an earlier field outweighs all later ones."""
+
+    is_before_focus: bool
+    fits_plain_yes_or_no: bool
+    negative_theme_count: int
+    start_index: int
+    negative_word_count: int
 
 
 def react_to_answer(reply: ReplyBuilder, message: Message) -> Recognition | None:
@@ -33,22 +46,31 @@ def react_to_answer(reply: ReplyBuilder, message: Message) -> Recognition | None
         or _add_reaction(reply, _find_remaining_option(message, question))
         or react_to_content(reply, message)
         or _add_reaction(reply, _find_by_polarity(reactions, _infer_polarity(reply, message)))
-        or quote_unknown_thing(reply, message)
+        or acknowledge_unknown_thing(reply, message)
     )
 
 
 def select_reaction(message: Message, reactions: list[Reaction]) -> Reaction | None:
     """Return the reaction whose keywords fit best and that contradicts no stated yes or no."""
-    ranked = []
-    for index, reaction in enumerate(reactions):
-        spans = message.find_matches(reaction, reaction.ignores_negation)
-        if spans and {reaction.answer, message.polarity} != {"yes", "no"}:
-            preferred = [span for span in spans if span.end > message.focus_index]
-            first = (preferred or spans)[0]
-            theme_count = len(spans) if reaction.ignores_negation else 1
-            is_general = reaction.answer is not None
-            ranked.append((not preferred, is_general, -theme_count, first.start, -first.end, index))
-    return reactions[min(ranked)[-1]] if ranked else None
+    candidates = [
+        (_rank_reaction(message, reaction, spans), reaction)
+        for reaction in reactions
+        if (spans := message.find_matches(reaction, reaction.ignores_negation))
+        and {reaction.answer, message.polarity} != {"yes", "no"}
+    ]
+    return min(candidates, key=lambda candidate: candidate[0])[1] if candidates else None
+
+
+def _rank_reaction(message: Message, reaction: Reaction, spans: list[Span]) -> _Rank:
+    focused_spans = [span for span in spans if span.end > message.focus_index]
+    first_span = (focused_spans or spans)[0]
+    return _Rank(
+        is_before_focus=not focused_spans,
+        fits_plain_yes_or_no=reaction.answer is not None,
+        negative_theme_count=-len(spans) if reaction.ignores_negation else -1,
+        start_index=first_span.start,
+        negative_word_count=-len(first_span.indexes),
+    )
 
 
 def _add_reaction(reply: ReplyBuilder, reaction: Reaction | None) -> Recognition | None:
@@ -90,5 +112,5 @@ def _infer_polarity(reply: ReplyBuilder, message: Message) -> Polarity | None:
         return "no"
     # Many languages say yes by repeating the verb of the question.
     question = message.parse_text(reply.get_target_text(reply.pending_question.text))
-    is_echo = clause.word_count == 1 and question.find_phrase(clause.text)
+    is_echo = clause.word_count == 1 and clause.words <= question.words
     return "yes" if is_echo or clause.find_keywords(reply.content.intents.implied_yes) else None

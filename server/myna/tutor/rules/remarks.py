@@ -2,14 +2,15 @@
 
 from dataclasses import dataclass
 
-from myna.content.dialogues import Detail, TutorQuestion
+from myna.content.dialogues import Detail
 from myna.content.steering import SubjectKind
 from myna.languages import Level
 from myna.tutor.rules.details import find_food
 from myna.tutor.rules.message import Message
 from myna.tutor.rules.reply_builder import ReplyBuilder, create_untranslated_text
-from myna.tutor.text.language_detection import load_word_zipfs
-from myna.tutor.text.utterance import Span, collect_indexes
+from myna.tutor.text.language_detection import is_other_language
+from myna.tutor.text.utterance import collect_indexes
+from myna.tutor.text.vocabulary import has_known_word, load_word_zipfs
 
 MAX_STATEMENT_WORD_COUNT = 8
 MIN_THEME_MENTION_COUNT = 2
@@ -44,7 +45,7 @@ def react_to_content(reply: ReplyBuilder, message: Message) -> Recognition | Non
 def remark_on_possession(reply: ReplyBuilder, message: Message) -> Recognition | None:
     """Read a bare "I have two brothers" as a fact, not as the reason that a question asks for."""
     question = reply.pending_question
-    if question is None or question.is_either_or or _is_yes_or_no(question):
+    if question is None or question.is_either_or or question.is_yes_or_no:
         return None
     mentions = [message.find_subject(subject_id) for subject_id in FAMILY_COUNT_SUBJECT_IDS]
     if all(mentions) and message.consists_of([span for spans in mentions for span in spans]):
@@ -52,34 +53,21 @@ def remark_on_possession(reply: ReplyBuilder, message: Message) -> Recognition |
     return None
 
 
-def _is_yes_or_no(question: TutorQuestion) -> bool:
-    return any(reaction.answer for reaction in question.reactions)
-
-
-def quote_unknown_thing(reply: ReplyBuilder, message: Message) -> Recognition | None:
-    """Quote the rarest word of a short answer, with the rare words next to it."""
+def acknowledge_unknown_thing(reply: ReplyBuilder, message: Message) -> Recognition | None:
+    """Accept a short answer to an open question. It is not quoted, since it could be anything."""
     question = reply.pending_question
     if question is None or not question.is_open_ended or message.negations:
         return None
-    zipfs = load_word_zipfs(reply.context.target_language)
-    question_text = message.parse_text(reply.get_target_text(question.text))
-    question_words = set(map(question_text.get_word, question_text.word_indexes))
-    zipfs_by_index = {
-        index: zipfs.get(word, 0)
-        for index in message.word_indexes - message.function_word_indexes
-        if (word := message.get_word(index)) not in question_words
-    }
-    rare_indexes = [index for index, zipf in zipfs_by_index.items() if zipf <= MAX_THING_ZIPF]
-    if not rare_indexes or message.word_count > MAX_STATEMENT_WORD_COUNT:
+    language = reply.context.target_language
+    if message.word_count > MAX_STATEMENT_WORD_COUNT or is_other_language(message.text, language):
         return None
-    rarest_index = min(rare_indexes, key=lambda index: (zipfs_by_index[index], -index))
-    quotable_indexes = {*rare_indexes, *collect_indexes(message.find_subject(NUMBER_SUBJECT_ID))}
-    indexes = [index for index in quotable_indexes if abs(index - rarest_index) <= 1]
-    text = message.get_original_text(Span(min(indexes), max(indexes) + 1))
-    is_unlisted = not zipfs_by_index[rarest_index]
-    if is_unlisted and text.islower() and message.word_count == len(indexes):
+    zipfs = load_word_zipfs(language)
+    question_words = message.parse_text(reply.get_target_text(question.text)).words
+    content_words = set(map(message.get_word, message.word_indexes - message.function_word_indexes))
+    has_thing = any(zipfs.get(word, 0) <= MAX_THING_ZIPF for word in content_words - question_words)
+    if not has_thing or not has_known_word(message.text, language):
         return None
-    reply.add_variant(reply.content.lines.unknown_thing, create_untranslated_text(text))
+    reply.add_variant(reply.content.lines.unknown_thing)
     return Recognition()
 
 
@@ -103,10 +91,24 @@ def _react_to_taste(reply: ReplyBuilder, message: Message) -> Recognition | None
     content_indexes = set(span.indexes) - message.function_word_indexes
     if not content_indexes or span.overlaps_any(first_person + message.negations):
         return None
-    phrase = create_untranslated_text(message.get_original_text(span))
-    is_disliked = disliked is not None or message.is_negated(span)
-    reply.add_variant(lines.dislike if is_disliked else lines.like, phrase)
+    # The echo is spoken in the tutor's voice, so it may contain only words from the content.
+    if content_indexes <= _collect_known_thing_indexes(reply, message):
+        phrase = create_untranslated_text(message.get_original_text(span))
+        is_disliked = disliked is not None or message.is_negated(span)
+        reply.add_variant(lines.dislike if is_disliked else lines.like, phrase)
+    else:
+        reply.add_variant(lines.unknown_thing)
     return Recognition()
+
+
+def _collect_known_thing_indexes(reply: ReplyBuilder, message: Message) -> set[int]:
+    spans = []
+    for subject in reply.content.subjects.values():
+        if subject.remark:
+            spans += message.find_mentions(subject)
+    for food in reply.content.foods:
+        spans += message.find_phrase(reply.get_target_text(food))
+    return collect_indexes(spans)
 
 
 def remark_on_subject(
@@ -116,7 +118,7 @@ def remark_on_subject(
     question = reply.pending_question
     question_text = message.parse_text(reply.get_target_text(question.text) if question else "")
     # The point of an answer to a yes-or-no question is its stance, not a theme in passing.
-    is_yes_or_no = question is not None and _is_yes_or_no(question)
+    is_yes_or_no = question is not None and question.is_yes_or_no
     min_mention_count = MIN_THEME_MENTION_COUNT if kind == SubjectKind.THEME and is_yes_or_no else 1
     ranked = []
     for subject_id, subject in reply.content.subjects.items():
@@ -126,6 +128,7 @@ def remark_on_subject(
         if len(spans) >= min_mention_count and not question_text.find_mentions(subject):
             is_repeated = subject_id in reply.state.remarked_subject_ids
             is_before_focus = spans[-1].end <= message.focus_index
+            # The lowest rank wins. The last two items prefer the earliest and longest mention.
             rank = (is_before_focus, is_repeated, -len(spans), spans[0].start, -spans[0].end)
             ranked.append((rank, subject_id, subject.remark))
     if not ranked:

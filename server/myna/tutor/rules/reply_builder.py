@@ -22,8 +22,7 @@ class ReplyBuilder:
     def __init__(self, content: TutorContent, context: TutorContext) -> None:
         self.content = content
         self.context = context
-        self.state = context.state.model_copy(deep=True)
-        self.state.turn_count += 1
+        self.state = context.state.start_next_turn()
         self.suggestions = self.pending_question.suggestions if self.pending_question else []
         self._lines: list[LocalizedText] = []
         self._notes: list[str] = []
@@ -63,6 +62,10 @@ class ReplyBuilder:
         if self.pending_question:
             text = _fill_placeholders(self.pending_question.text, self.state.details)
             self.add_note_variant(self.content.lines.question_meaning_note, text)
+
+    def clear_question(self) -> None:
+        self.state.question_id = None
+        self.suggestions = []
 
     def get_target_text(self, line: LocalizedText) -> str:
         return line[InterfaceLanguage(self.context.target_language)]

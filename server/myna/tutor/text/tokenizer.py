@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass
-from functools import cache
+from functools import cache, lru_cache
 
 from myna.content.steering import LanguageFile
 from myna.corrections.spelling import strip_accents
@@ -12,6 +12,7 @@ BOUNDARY = "|"
 
 MAX_GAP_WORD_COUNT = 6
 MIN_INFLECTED_WORD_LENGTH = 3
+NORMALIZATION_CACHE_SIZE = 2000
 
 _TEXT_TOKEN = re.compile(r"(?P<word>[^\W_]+(?:['’´`][^\W_]+)*)|[.,;:!?…()—–\n]+")
 _KEYWORD_TOKEN = re.compile(r"\.\.\.|[\^$]|[\w*'’]+")
@@ -39,19 +40,21 @@ class Tokenizer:
     def __init__(self, settings: LanguageFile) -> None:
         self.settings = settings
         self.compile_keywords = cache(self._compile_keywords)
+        self.normalize_phrase = lru_cache(NORMALIZATION_CACHE_SIZE)(self._normalize_phrase)
+        self._get_normalized_words = lru_cache(NORMALIZATION_CACHE_SIZE)(self._normalize_word)
 
     def tokenize_text(self, text: str) -> list[Token]:
         tokens = [
             Token(word, *match.span())
             for match in _TEXT_TOKEN.finditer(text)
-            for word in (self._normalize_word(match[0]) if match["word"] else [BOUNDARY])
+            for word in (self._get_normalized_words(match[0]) if match["word"] else [BOUNDARY])
         ]
         return [Token(BOUNDARY, 0, 0), *tokens, Token(BOUNDARY, len(text), len(text))]
 
     def split_words(self, text: str) -> list[str]:
         return [token.word for token in self.tokenize_text(text) if token.word != BOUNDARY]
 
-    def normalize_phrase(self, text: str) -> str:
+    def _normalize_phrase(self, text: str) -> str:
         """Return the words of `text` without a leading article."""
         words = self.split_words(text)
         has_article = len(words) > 1 and words[0] in self.settings.articles

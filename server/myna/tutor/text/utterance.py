@@ -25,9 +25,11 @@ def collect_indexes(spans: list[Span]) -> set[int]:
 
 
 class Utterance:
+    """Index 0 is the boundary before the text, so the first word has index 1."""
+
     def __init__(self, text: str, tokenizer: Tokenizer) -> None:
         self.text = text
-        self._tokenizer = tokenizer
+        self.tokenizer = tokenizer
         self._tokens = tokenizer.tokenize_text(text)
         self._searched_text = "".join(f" {token.word}" for token in self._tokens)
         self.word_indexes = {
@@ -38,16 +40,21 @@ class Utterance:
     def word_count(self) -> int:
         return len(self.word_indexes)
 
+    @property
+    def words(self) -> set[str]:
+        return set(map(self.get_word, self.word_indexes))
+
     def find_spans(self, keywords: str) -> list[Span]:
-        matches = self._tokenizer.compile_keywords(keywords).finditer(self._searched_text)
+        """`keywords` must come from the content, because its pattern is cached without a limit."""
+        matches = self.tokenizer.compile_keywords(keywords).finditer(self._searched_text)
         return [self._convert_offsets(*match.span()) for match in matches]
 
     def find_phrase(self, phrase: str) -> list[Span]:
-        return self.find_spans(self._tokenizer.normalize_phrase(phrase))
+        return self.find_spans(self.tokenizer.normalize_phrase(phrase))
 
     def find_slot(self, keywords: str) -> Span | None:
         """Return the words that stand for the `_` of the first keyword that occurs."""
-        match = self._tokenizer.compile_keywords(keywords).search(self._searched_text)
+        match = self.tokenizer.compile_keywords(keywords).search(self._searched_text)
         return self._convert_offsets(*match.span(match.lastindex or 0)) if match else None
 
     def get_word(self, index: int) -> str:
