@@ -41,5 +41,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         allow_origins=settings.cors_origins,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Retry-After"],
     )
     return app

@@ -39,6 +39,11 @@ class Database:
             # Parameters hold learners' text, which must not reach the logs.
             hide_parameters=True,
         )
+        self._autocommit_engine = self._engine.execution_options(isolation_level="AUTOCOMMIT")
+
+    def open_read_session(self) -> AsyncSession:
+        """Return a session without a transaction, which saves two round trips."""
+        return AsyncSession(self._autocommit_engine)
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:

@@ -6,6 +6,7 @@ from dataclasses import dataclass
 
 from arq import ArqRedis
 
+from myna.concurrency_limits import ConcurrencyLimiter
 from myna.database import CONNECTION_TIMEOUT_SECONDS, Database
 from myna.media.storage import MediaStorage
 from myna.rate_limits import RateLimiter
@@ -20,6 +21,7 @@ class Resources:
     database: Database
     redis: ArqRedis
     rate_limiter: RateLimiter
+    concurrency_limiter: ConcurrencyLimiter
     token_signer: TokenSigner
     media_storage: MediaStorage
     speech_pool: SpeechPool
@@ -34,6 +36,7 @@ async def open_resources(settings: Settings) -> AsyncIterator[Resources]:
         database=Database(settings.database_url),
         redis=redis,
         rate_limiter=RateLimiter(redis),
+        concurrency_limiter=ConcurrencyLimiter(),
         token_signer=token_signer,
         media_storage=MediaStorage(settings.media_location, token_signer),
         speech_pool=SpeechPool(settings.speech_thread_count),

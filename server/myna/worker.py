@@ -17,6 +17,7 @@ from myna.exams.recordings import analyze_exam_recording
 from myna.media.jobs import delete_old_recordings
 from myna.resources import Resources, open_resources
 from myna.settings import Settings
+from myna.speech.jobs import delete_excess_attempts
 from myna.speech.recognition.recognizer import Recognizer
 from myna.users.deletion import enqueue_pending_purges, purge_account
 
@@ -37,6 +38,7 @@ CRON_JOBS = [
     cron(prerender_mock_tests, hour=4, minute=0, run_at_startup=True),
     cron(delete_expired_codes, minute=0),
     cron(delete_old_recordings, hour=3, minute=0),
+    cron(delete_excess_attempts, hour=3, minute=30),
 ]
 
 logger = structlog.get_logger()

@@ -7,6 +7,7 @@ from websockets.asyncio.client import connect
 
 from myna import sockets
 from myna.auth.code_generator import CLIENT_ADDRESS_LIMIT
+from myna.auth.router import GOOGLE_SIGN_IN_LIMIT
 from myna.tutor.router import TUTOR_RATE_LIMIT
 from tests.speech.recordings import post_recording
 from tests.tutor.chat import create_thread, post_message
@@ -63,6 +64,14 @@ async def test_sign_in_code_301_of_a_client_address_is_refused(anonymous_client,
     await count_requests(resources, CLIENT_ADDRESS_LIMIT, "127.0.0.1", 300)
 
     response = await anonymous_client.post("/auth/code", json={"email": "ana@example.com"})
+
+    assert (response.status_code, response.json()["code"]) == (429, "rate_limit_exceeded")
+
+
+async def test_google_sign_in_301_of_a_client_address_is_refused(anonymous_client, resources):
+    await count_requests(resources, GOOGLE_SIGN_IN_LIMIT, "127.0.0.1", 300)
+
+    response = await anonymous_client.post("/auth/google", json={"idToken": "token"})
 
     assert (response.status_code, response.json()["code"]) == (429, "rate_limit_exceeded")
 

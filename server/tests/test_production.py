@@ -103,3 +103,10 @@ def test_start_without_speech_models_names_the_command(
 
     with pytest.raises(ModelMissingError, match="myna download-models"):
         create_production_app()
+
+
+def test_start_with_an_empty_smtp_host_is_refused(production_environment, monkeypatch):
+    monkeypatch.setenv("SMTP_HOST", "")
+
+    with pytest.raises(ValidationError, match="host"):
+        create_production_app()

@@ -29,7 +29,9 @@ class Mailer(Protocol):
 
 
 class SmtpSettings(BaseSettings):
-    model_config = SettingsConfigDict(env_prefix="SMTP_", hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        env_prefix="SMTP_", env_ignore_empty=True, hide_input_in_errors=True
+    )
 
     host: str
     port: int = 587

@@ -1,9 +1,10 @@
 from http import HTTPStatus
 
-from fastapi import APIRouter, Request
+from fastapi import APIRouter
+from limits import RateLimitItemPerHour
 
 from myna.auth.codes import consume_code, store_code
-from myna.auth.dependencies import CurrentUser
+from myna.auth.dependencies import ClientAddress, CurrentUser
 from myna.auth.schemas import EmailSignIn, GoogleSignIn, SessionRead, SignInCodeCreate
 from myna.auth.sessions import create_session
 from myna.dependencies import AdaptersDep, ResourcesDep, SessionDep
@@ -11,14 +12,19 @@ from myna.users.models import User
 from myna.users.schemas import MAX_DISPLAY_NAME_LENGTH
 from myna.users.service import get_or_create_user
 
+# Each verification fetches Google's certificates.
+GOOGLE_SIGN_IN_LIMIT = RateLimitItemPerHour(300, namespace="google_sign_in")
+
 router = APIRouter(prefix="/auth", tags=["auth"])
 
 
 @router.post("/code", status_code=HTTPStatus.NO_CONTENT)
 async def send_sign_in_code(
-    body: SignInCodeCreate, request: Request, resources: ResourcesDep, adapters: AdaptersDep
+    body: SignInCodeCreate,
+    client_address: ClientAddress,
+    resources: ResourcesDep,
+    adapters: AdaptersDep,
 ) -> None:
-    client_address = request.client.host if request.client else ""
     code = await adapters.code_generator.generate_code(
         resources.rate_limiter, body.email, client_address
     )
@@ -37,8 +43,13 @@ async def sign_in_with_code(
 
 @router.post("/google")
 async def sign_in_with_google(
-    body: GoogleSignIn, session: SessionDep, resources: ResourcesDep, adapters: AdaptersDep
+    body: GoogleSignIn,
+    client_address: ClientAddress,
+    session: SessionDep,
+    resources: ResourcesDep,
+    adapters: AdaptersDep,
 ) -> SessionRead:
+    await resources.rate_limiter.count_request_if_available(GOOGLE_SIGN_IN_LIMIT, client_address)
     identity = await adapters.google_verifier.verify_id_token(body.id_token)
     new_user = User(
         email=identity.email,

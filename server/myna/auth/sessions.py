@@ -29,8 +29,8 @@ def create_session(resources: Resources, user: User) -> SessionRead:
 async def authenticate_user(resources: Resources, token: str) -> User:
     """Return the user of a session `token`, detached from any database session."""
     user_id = UUID(resources.token_signer.verify_token("session", token))
-    # A transaction of its own returns the connection to the pool before slow work such as scoring.
-    async with resources.database.open_transaction() as session:
+    # A session of its own returns the connection to the pool before slow work such as scoring.
+    async with resources.database.open_read_session() as session:
         user = await session.get(User, user_id)
     if user is None or user.deleted_at is not None:
         raise AccountDeletedError(f"user_id={user_id} is deleted")

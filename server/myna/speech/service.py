@@ -1,5 +1,7 @@
 """Scores and transcribes uploads on the speech pool, and stores attempts."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from typing import Annotated
 from uuid import UUID
@@ -10,12 +12,13 @@ from sqlalchemy.dialects.postgresql import insert
 from myna.auth.sessions import open_account_transaction
 from myna.dependencies import AdaptersDep, ResourcesDep
 from myna.languages import TargetLanguage
+from myna.media.recordings import store_recording
 from myna.media.storage import get_recording_prefix
 from myna.resources import Resources
 from myna.speech.audio.codecs import decode_audio, encode_mp3
 from myna.speech.audio.levels import compute_waveform_levels
 from myna.speech.audio.pcm import Samples, get_duration_seconds
-from myna.speech.limits import MAX_RECORDING_SECONDS, RECOGNITION_RATE_LIMIT
+from myna.speech.limits import LIVE_UTTERANCE_LIMIT, MAX_RECORDING_SECONDS, RECOGNITION_RATE_LIMIT
 from myna.speech.models import SpeechAttempt
 from myna.speech.recognition.recognizer import Recognizer
 from myna.speech.schemas import (
@@ -47,6 +50,13 @@ class SpeechService:
     async def count_request(self, user: User) -> None:
         await self._resources.rate_limiter.count_request(RECOGNITION_RATE_LIMIT, user.id)
 
+    @contextmanager
+    def reserve_live_slot(self, user: User) -> Iterator[None]:
+        """Reserve a slot of the pool for an utterance whose audio is still to arrive."""
+        limiter = self._resources.concurrency_limiter
+        with limiter.acquire_permit(LIVE_UTTERANCE_LIMIT, user.id), self.pool.reserve_slot():
+            yield
+
     async def score_upload(self, user: User, form: SpeechAttemptCreate) -> SpeechAttemptRead:
         await self.count_request(user)
         with self.pool.reserve_slot():
@@ -71,7 +81,6 @@ class SpeechService:
 
     async def save_attempt(self, user: User, recording: ScoredRecording) -> SpeechAttemptRead:
         """Store the attempt and its audio. The caller holds a slot of the pool."""
-        storage = self._resources.media_storage
         audio_path = f"{get_recording_prefix(user.id)}/attempts/{recording.attempt_id}.mp3"
         # MP3 plays on every device, which a browser's WebM does not.
         mp3 = await self.pool.run_in_reserved_slot(encode_mp3, recording.samples)
@@ -85,7 +94,7 @@ class SpeechService:
         )
         values = {name: getattr(attempt, name) for name in SpeechAttempt.model_fields}
         async with open_account_transaction(self._resources, user.id) as session:
-            await storage.write_file(audio_path, mp3)
+            await store_recording(self._resources, user.id, audio_path, mp3)
             await session.exec(
                 insert(SpeechAttempt)
                 .values(values)
@@ -93,7 +102,7 @@ class SpeechService:
             )
         return SpeechAttemptRead(
             id=attempt.id,
-            audio_url=storage.create_signed_url(audio_path),
+            audio_url=self._resources.media_storage.create_signed_url(audio_path),
             duration_seconds=round(get_duration_seconds(recording.samples), 2),
             levels=compute_waveform_levels(recording.samples),
             **dict(recording.result),

@@ -85,6 +85,11 @@ class Transcriber:
             word for word in self._streams[0].get_partial_words() if word != UNKNOWN_WORD
         )
 
+    def cancel_utterance(self) -> None:
+        """Return the free-speech decoder for reuse, because a new one is several times slower."""
+        if self._free_stream:
+            self._free_stream.finish_stream()
+
     def finish_utterance(self) -> Transcription:
         free = _finish_transcription(self._free_stream) if self._free_stream else None
         if self._phrase_stream:

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlmodel import Field, Index, SQLModel, desc
+from sqlmodel import BigInteger, Field, Index, SQLModel, desc
 
 from myna.columns import create_enum_column, create_json_column
 from myna.languages import LocalizedText, TargetLanguage
@@ -29,7 +29,7 @@ class ActivityType(StrEnum):
 
 
 class SyncCounter(SQLModel, table=True):
-    """The last version given to a user's records.
+    """The last version given to a user's records, and their total size.
 
     Its row lock orders that user's writes, so versions become visible in ascending order and a
     cursor cannot skip one. A database sequence gives no such guarantee.
@@ -39,6 +39,7 @@ class SyncCounter(SQLModel, table=True):
 
     user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", primary_key=True)
     version: int
+    size_bytes: int = Field(sa_type=BigInteger, sa_column_kwargs={"server_default": "0"})
 
 
 class SyncedRow(SQLModel):

@@ -1,7 +1,7 @@
 from datetime import UTC, date, datetime
 from typing import Annotated, Literal
 
-from pydantic import AwareDatetime, Field
+from pydantic import AfterValidator, AwareDatetime, Field
 
 from myna.content.lessons import Gender, PartOfSpeech
 from myna.languages import InterfaceLanguage, TargetLanguage
@@ -9,6 +9,13 @@ from myna.schemas import Schema, UserText
 from myna.sync.models import ActivityType, LessonStatus
 
 PAGE_SIZE = 500
+MAX_PULL_LIMIT = 2000
+
+
+def _convert_to_utc(time: datetime) -> datetime:
+    """PostgreSQL parses no UTC offset of 16 hours or more."""
+    return time.astimezone(UTC)
+
 
 Count = Annotated[int, Field(ge=0, le=2**31 - 1)]
 Percentage = Annotated[int, Field(ge=0, le=100)]
@@ -18,6 +25,7 @@ CardText = Annotated[UserText, Field(max_length=2000)]
 Timestamp = Annotated[
     AwareDatetime,
     Field(ge=datetime(1970, 1, 1, tzinfo=UTC), lt=datetime(9000, 1, 1, tzinfo=UTC)),
+    AfterValidator(_convert_to_utc),
 ]
 
 
@@ -85,10 +93,14 @@ class SyncRequest(Schema):
     cursor: Count
     """The cursor of the last stored page, or 0."""
     records: list[SyncRecord] = Field(max_length=PAGE_SIZE)
+    limit: int = Field(default=PAGE_SIZE, ge=1, le=MAX_PULL_LIMIT)
+    """The maximum number of records in the response."""
 
 
 class SyncPage(Schema):
     cursor: int
+    latest_cursor: int
+    """The cursor that the last page will have, unless more changes arrive."""
     records: list[SyncRecord]
     has_more: bool
 
@@ -97,3 +109,5 @@ class ChangeNotice(Schema):
     """Sent on /sync/notices once after authentication, and then after each change."""
 
     type: Literal["changed"] = "changed"
+    latest_cursor: int | None = None
+    """Set after an upload. A device whose cursor equals it has no record to pull."""

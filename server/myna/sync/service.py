@@ -1,120 +1,97 @@
 """Record sync: last write wins per record, and pulls follow a per-user version."""
 
+from collections import defaultdict
 from collections.abc import Sequence
-from dataclasses import dataclass
+from http import HTTPStatus
 
-from sqlalchemy import String, any_, false, func, literal
-from sqlalchemy.dialects.postgresql import ARRAY, insert
-from sqlmodel import col, select, update
+from pydantic import TypeAdapter
+from pydantic_core import to_json
+from sqlalchemy.ext.asyncio import AsyncConnection
 from sqlmodel.ext.asyncio.session import AsyncSession
 
 from myna.clock import get_current_time
-from myna.sync.models import Activity, Card, LessonProgress, PracticedWord, SyncCounter, SyncedRow
-from myna.sync.schemas import (
-    PAGE_SIZE,
-    ActivityRecord,
-    CardRecord,
-    LessonProgressRecord,
-    PracticedWordRecord,
-    SyncPage,
-    SyncRecord,
-)
+from myna.errors import ApiError
+from myna.sync import statements
+from myna.sync.limits import STORAGE_QUOTA_BYTES
+from myna.sync.schemas import SyncPage, SyncRecord
 from myna.users.models import User
 
-
-@dataclass(frozen=True)
-class RecordKind:
-    name: str
-    table: type[SyncedRow]
-    schema: type[SyncRecord]
-    is_mutable: bool = True
+_RECORD_ADAPTER: TypeAdapter[SyncRecord] = TypeAdapter(SyncRecord)
 
 
-RECORD_KINDS = [
-    RecordKind("card", Card, CardRecord),
-    RecordKind("lessonProgress", LessonProgress, LessonProgressRecord),
-    RecordKind("practicedWord", PracticedWord, PracticedWordRecord),
-    RecordKind("activity", Activity, ActivityRecord, is_mutable=False),
-]
+class StorageQuotaExceededError(ApiError):
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+    code = "storage_quota_exceeded"
 
 
-async def push_records(session: AsyncSession, user: User, records: Sequence[SyncRecord]) -> None:
-    for kind in RECORD_KINDS:
-        latest_records = {
-            record.id: record
-            for record in sorted(records, key=lambda record: record.updated_at)
-            if record.kind == kind.name
-        }
-        if latest_records:
-            await _store_records(session, user, kind, list(latest_records.values()))
+async def push_records(session: AsyncSession, user: User, records: Sequence[SyncRecord]) -> int:
+    """Store `records`, and return the last version that they received.
+
+    After a StorageQuotaExceededError, `session` must be rolled back.
+    """
+    connection = await session.connection()
+    latest_records = _select_latest_records(records)
+    base_version = await _reserve_versions(connection, user, len(latest_records))
+    added_size_bytes = 0
+    for kind, rows in _create_rows_by_kind(user, latest_records, base_version).items():
+        added_size_bytes += await _store_rows(connection, kind, rows)
+    await _count_storage(connection, user, added_size_bytes)
+    return base_version + len(latest_records)
 
 
-async def pull_records(session: AsyncSession, user: User, cursor: int) -> SyncPage:
-    # Every version up to the counter is committed. A later one could commit between the queries
-    # below and be seen by only some of them, so it is left for the next pull.
-    counter_query = select(SyncCounter.version).where(SyncCounter.user_id == user.id)
-    last_version = (await session.exec(counter_query)).first() or 0
+async def pull_records(session: AsyncSession, user: User, cursor: int, limit: int) -> SyncPage:
+    connection = await session.connection()
+    owner = {"owner_id": user.id}
+    # Every version up to the counter is committed. A later one is left for the next pull.
+    last_version = await connection.scalar(statements.SELECT_LAST_VERSION, owner) or 0
     if cursor >= last_version:
-        return SyncPage(cursor=last_version, records=[], has_more=False)
+        return SyncPage(cursor=last_version, latest_cursor=last_version, records=[], has_more=False)
 
-    rows: list[tuple[RecordKind, SyncedRow]] = []
-    for kind in RECORD_KINDS:
-        version = col(kind.table.version)
-        query = select(kind.table).where(
-            kind.table.user_id == user.id, version > cursor, version <= last_version
-        )
-        result = await session.exec(query.order_by(version).limit(PAGE_SIZE + 1))
-        rows += [(kind, row) for row in result]
-
-    page = sorted(rows, key=lambda entry: entry[1].version)[:PAGE_SIZE]
-    has_more = len(rows) > PAGE_SIZE
+    bounds = {"cursor": cursor, "last_version": last_version, "limit": limit + 1}
+    rows = (await connection.execute(statements.SELECT_CHANGES, owner | bounds)).all()
+    page_rows, has_more = rows[:limit], len(rows) > limit
     return SyncPage(
-        cursor=page[-1][1].version if has_more else last_version,
-        records=[
-            kind.schema.model_validate(row.model_dump() | {"kind": kind.name}) for kind, row in page
-        ],
+        cursor=page_rows[-1].version if has_more else last_version,
+        latest_cursor=last_version,
+        records=[_RECORD_ADAPTER.validate_json(row.record_json) for row in page_rows],
         has_more=has_more,
     )
 
 
-async def _reserve_versions(session: AsyncSession, user: User, count: int) -> int:
-    """Advance the user's counter by `count`, and return its previous value."""
-    statement = (
-        insert(SyncCounter)
-        .values(user_id=user.id, version=count)
-        .on_conflict_do_update(
-            index_elements=["user_id"], set_={"version": SyncCounter.version + count}
-        )
-        .returning(col(SyncCounter.version))
-    )
-    return int((await session.exec(statement)).scalar_one()) - count
+def _select_latest_records(records: Sequence[SyncRecord]) -> list[SyncRecord]:
+    """Keep one record per kind and ID, because an upsert cannot change a row twice."""
+    sorted_records = sorted(records, key=lambda record: record.updated_at)
+    return list({(record.kind, record.id): record for record in sorted_records}.values())
 
 
-async def _store_records(
-    session: AsyncSession, user: User, kind: RecordKind, records: list[SyncRecord]
-) -> None:
-    table = kind.table
-    base_version = await _reserve_versions(session, user, len(records))
+async def _reserve_versions(connection: AsyncConnection, user: User, count: int) -> int:
+    parameters = {"owner_id": user.id, "count": count}
+    return int((await connection.execute(statements.RESERVE_VERSIONS, parameters)).scalar_one())
+
+
+def _create_rows_by_kind(
+    user: User, records: Sequence[SyncRecord], base_version: int
+) -> dict[str, list[dict[str, object]]]:
     current_time = get_current_time()
-    rows = [
-        record.model_dump(by_alias=False, exclude={"kind"})
-        | {"user_id": user.id, "version": 0, "updated_at": min(record.updated_at, current_time)}
-        for record in records
-    ]
-    statement = insert(table)
-    is_newer = col(table.updated_at) < statement.excluded.updated_at
-    upsert = statement.on_conflict_do_update(
-        index_elements=["user_id", "id"],
-        set_=dict(statement.excluded.items()),
-        where=is_newer if kind.is_mutable else false(),
-    )
-    await (await session.connection()).execute(upsert, rows)
+    rows_by_kind: dict[str, list[dict[str, object]]] = defaultdict(list)
+    for version, record in enumerate(records, start=base_version + 1):
+        updated_at = min(record.updated_at, current_time)
+        rows_by_kind[record.kind].append(
+            record.model_dump(by_alias=False)
+            | {"user_id": user.id, "version": version, "updated_at": updated_at}
+        )
+    return rows_by_kind
 
-    # A record that lost gets a new version too, so that its sender pulls the one that won.
-    record_ids = literal([record.id for record in records], ARRAY(String))
-    await session.exec(
-        update(table)
-        .where(col(table.user_id) == user.id, col(table.id) == any_(record_ids))
-        .values(version=base_version + func.array_position(record_ids, table.id))
-        .execution_options(synchronize_session=False)
-    )
+
+async def _store_rows(connection: AsyncConnection, kind: str, rows: list[dict[str, object]]) -> int:
+    parameters = {"rows_json": to_json(rows).decode()}
+    return int((await connection.execute(statements.UPSERT_RECORDS[kind], parameters)).scalar_one())
+
+
+async def _count_storage(connection: AsyncConnection, user: User, added_size_bytes: int) -> None:
+    parameters = {"owner_id": user.id, "added_size_bytes": added_size_bytes}
+    size_bytes = (await connection.execute(statements.ADD_SIZE, parameters)).scalar_one()
+    if added_size_bytes > 0 and size_bytes > STORAGE_QUOTA_BYTES:
+        raise StorageQuotaExceededError(
+            f"size_bytes={size_bytes} exceeds storage_quota_bytes={STORAGE_QUOTA_BYTES}"
+        )

@@ -29,3 +29,7 @@ async def post_recording(learner, path, audio, **fields):
     return await learner.client.post(
         path, files={"audio": ("recording", audio)}, data={"targetLang": "en", **fields}
     )
+
+
+async def post_clip(learner, text):
+    return await learner.client.post("/speech/clips", json={"text": text, "targetLang": "es"})

@@ -1,11 +1,16 @@
 import json
+from contextlib import AsyncExitStack
+from unittest.mock import Mock
 from uuid import uuid4
 
 import numpy as np
 import pytest
+import vosk
 from websockets.exceptions import ConnectionClosed
 
 from myna.speech.audio.pcm import create_silence, split_samples
+from myna.speech.limits import LIVE_UTTERANCE_LIMIT
+from myna.speech.recognition.vosk_recognizer import VoskRecognizer
 from myna.speech.scoring.scorer import PASS_SCORE
 from myna.speech.streaming import connection
 from tests.speech.recordings import OTHER_SENTENCE, SENTENCE, speak_text
@@ -34,6 +39,12 @@ async def start_utterance(socket, **fields):
 async def exchange_frame(socket, frame):
     await socket.send(frame)
     return json.loads(await socket.recv())
+
+
+async def wait_for_message(socket, message_type):
+    async for frame in socket:
+        if json.loads(frame)["type"] == message_type:
+            return
 
 
 async def send_samples(socket, samples):
@@ -128,6 +139,37 @@ async def test_full_pool_refuses_the_utterance(socket):
     await start_utterance(socket)
 
     assert json.loads(await socket.recv())["error"]["code"] == "speech_busy"
+
+
+async def test_live_utterance_over_the_limit_of_one_user_is_refused(learner):
+    replies = []
+    async with AsyncExitStack() as stack:
+        for _ in range(LIVE_UTTERANCE_LIMIT.amount + 1):
+            socket = await stack.enter_async_context(learner.open_socket("/speech/stream"))
+            await start_utterance(socket)
+            replies.append(await exchange_frame(socket, bytes(3200)))
+
+    error_codes = [reply["error"]["code"] for reply in replies if reply["type"] == "error"]
+    assert error_codes == ["rate_limit_exceeded"]
+
+
+@pytest.mark.usefixtures("vosk_recognizer")
+@pytest.mark.parametrize("last_message_type", ["cancel", "finish"], ids=["canceled", "silent"])
+async def test_decoder_of_a_failed_transcription_is_reused(
+    learner, settings, override_adapters, monkeypatch, last_message_type
+):
+    override_adapters(recognizer=VoskRecognizer(settings.speech_model_directory))
+    create_decoder = Mock(wraps=vosk.KaldiRecognizer)
+    monkeypatch.setattr(vosk, "KaldiRecognizer", create_decoder)
+
+    async with learner.open_socket("/speech/stream") as socket:
+        await start_utterance(socket, type="startTranscription")
+        await socket.send(json.dumps({"type": last_message_type}))
+        await start_utterance(socket, type="startTranscription")
+        await socket.send(bytes(3200))
+        await wait_for_message(socket, "partialTranscript")
+
+    assert create_decoder.call_count == 1
 
 
 async def test_stalled_utterance_times_out(socket, monkeypatch):

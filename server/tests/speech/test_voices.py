@@ -10,13 +10,9 @@ from myna.speech.audio.codecs import decode_audio
 from myna.speech.audio.pcm import get_duration_seconds
 from myna.speech.synthesis.clips import LINE_PAUSE_SECONDS, SpokenLine, get_or_create_clip
 from myna.speech.synthesis.voices import RHVOICE_COMMAND, Speed, sanitize_text, synthesize_speech
-from tests.speech.recordings import create_noise, encode_wav
+from tests.speech.recordings import create_noise, encode_wav, post_clip
 
 TEXT = "Taxi, hotel, pizza."
-
-
-async def post_clip(learner, text):
-    return await learner.client.post("/speech/clips", json={"text": text, "targetLang": "es"})
 
 
 @pytest.mark.parametrize("language", TargetLanguage)

@@ -1,3 +1,3 @@
-async def post_sync(learner, *records, cursor=0):
-    response = await learner.client.post("/sync", json={"cursor": cursor, "records": records})
-    return response.json()
+async def post_sync(learner, *records, cursor=0, **fields):
+    body = {"cursor": cursor, "records": records, **fields}
+    return (await learner.client.post("/sync", json=body)).json()

@@ -43,6 +43,19 @@ async def test_future_timestamp_is_clamped(learner):
     assert datetime.fromisoformat(page["records"][0]["updatedAt"]) <= get_current_time()
 
 
+async def test_timestamp_with_any_offset_is_returned_in_utc(learner):
+    page = await post_sync(learner, build_card(dueAt="2026-05-13T09:00:00.250+23:00"))
+
+    assert page["records"][0]["dueAt"] == "2026-05-12T10:00:00.250000Z"
+
+
+async def test_special_characters_are_returned_unchanged(learner):
+    text = 'l’été "я" \\u0000 %s \t🍓'
+    card = build_card(id=text, word=text, translation={"ru": text})
+
+    assert (await post_sync(learner, card))["records"] == [card]
+
+
 async def test_replayed_activity_changes_nothing(learner):
     activity = build_activity()
     await post_sync(learner, activity)
@@ -60,6 +73,14 @@ async def test_pull_is_paged(learner):
 
     assert (len(first_page["records"]), first_page["hasMore"]) == (500, True)
     assert (second_page["records"], second_page["hasMore"]) == ([build_card()], False)
+
+
+async def test_page_has_the_requested_limit_and_the_latest_cursor(learner):
+    await post_sync(learner, *(build_activity() for _ in range(3)))
+
+    page = await post_sync(learner, limit=2)
+
+    assert (len(page["records"]), page["cursor"], page["latestCursor"]) == (2, 2, 3)
 
 
 async def test_cursor_skips_no_concurrently_committed_record(learner):
@@ -93,9 +114,26 @@ async def test_push_notifies_another_device(learner):
     async with learner.open_socket("/sync/notices") as socket, asyncio.timeout(10):
         await socket.recv()
 
-        await post_sync(learner, build_card())
+        page = await post_sync(learner, build_card())
 
-        assert json.loads(await socket.recv()) == {"type": "changed"}
+        assert json.loads(await socket.recv()) == {
+            "type": "changed",
+            "latestCursor": page["cursor"],
+        }
+
+
+async def test_first_notice_has_no_cursor(learner):
+    async with learner.open_socket("/sync/notices") as socket:
+        assert json.loads(await socket.recv())["latestCursor"] is None
+
+
+async def test_notice_of_an_account_change_has_no_cursor(learner):
+    async with learner.open_socket("/sync/notices") as socket, asyncio.timeout(10):
+        await socket.recv()
+
+        await learner.client.delete("/me")
+
+        assert json.loads(await socket.recv())["latestCursor"] is None
 
 
 async def test_unexpected_message_closes_the_socket(learner):

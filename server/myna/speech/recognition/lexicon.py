@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from functools import cache
 
+import numpy as np
 from rapidfuzz import process
 from rapidfuzz.distance import Levenshtein
 from wordfreq import top_n_list
@@ -33,12 +34,11 @@ class Lexicon:
         """Return the most frequent words and, for each token, the words that sound most like it."""
         token_phonemes = set(convert_to_phonemes(tokens, self.language))
         indexes = set(range(frequent_count))
-        for phonemes in token_phonemes:
-            limit = similar_count + self.phonemes.count(phonemes)
-            matches = process.extract(
-                phonemes, self.phonemes, scorer=Levenshtein.distance, limit=limit
-            )
-            indexes.update(index for _, _, index in matches)
+        for distances in process.cdist(
+            list(token_phonemes), self.phonemes, scorer=Levenshtein.distance, dtype=np.int16
+        ):
+            limit = similar_count + np.count_nonzero(distances == 0)
+            indexes.update(np.argsort(distances, kind="stable")[:limit].tolist())
         # A homophone would take confidence from a token that was pronounced correctly.
         return [
             self.words[index]

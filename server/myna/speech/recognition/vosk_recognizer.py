@@ -58,6 +58,8 @@ class VoskStream:
         self._collect_words(self._decoder.kaldi.FinalResult())
         if self._release:
             self._release(self._decoder)
+        # Freeing a decoder blocks, so it must not wait until the event loop drops this stream.
+        del self._decoder
         return self._words
 
     def _collect_words(self, result_json: str) -> None:

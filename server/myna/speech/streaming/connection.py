@@ -4,13 +4,13 @@ import asyncio
 from collections.abc import Callable
 from contextlib import suppress
 
-from fastapi import WebSocket
+from fastapi import WebSocket, WebSocketDisconnect
 
 from myna.errors import ApiError, ErrorResponse, InvalidRequestError
 from myna.sockets import parse_message, receive_frame, send_message
 from myna.speech.audio.levels import require_speech
 from myna.speech.audio.pcm import Samples
-from myna.speech.errors import UtteranceTimeoutError
+from myna.speech.errors import NoSpeechDetectedError, UtteranceTimeoutError
 from myna.speech.limits import MAX_RECORDING_SECONDS
 from myna.speech.scoring.scorer import PronunciationScorer
 from myna.speech.service import ScoredRecording, SpeechService
@@ -67,7 +67,7 @@ class SpeechConnection:
     ) -> ResultMessage:
         try:
             await self._service.count_request(self._user)
-            with self._service.pool.reserve_slot():
+            with self._service.reserve_live_slot(self._user):
                 if isinstance(start, StartScoringMessage):
                     return await self._score_utterance(start)
                 return await self._transcribe_utterance(start)
@@ -111,7 +111,12 @@ class SpeechConnection:
             transcript = transcriber.get_partial_transcript()
             return PartialTranscriptMessage(utterance_id=start.utterance_id, transcript=transcript)
 
-        await self._receive_recording(start.sample_rate, process_chunk)
+        try:
+            await self._receive_recording(start.sample_rate, process_chunk)
+        # A timeout is not among these, because a thread may then still be in `process_chunk`.
+        except (_UtteranceCanceledError, NoSpeechDetectedError, WebSocketDisconnect):
+            await self._run_blocking(transcriber.cancel_utterance)
+            raise
         result = await self._run_blocking(transcriber.finish_utterance)
         return FinalTranscriptMessage(utterance_id=start.utterance_id, transcript=result.transcript)
 
@@ -120,14 +125,17 @@ class SpeechConnection:
     ) -> Samples:
         """Acknowledge each frame with `process_chunk`'s message, until the client finishes."""
         recording = LiveRecording(sample_rate)
+
+        def process_frame(frame: bytes) -> ResultMessage:
+            return process_chunk(recording.append_frame(frame))
+
         try:
             async with asyncio.timeout(UTTERANCE_TIMEOUT_SECONDS):
                 while True:
                     message = await asyncio.wait_for(self._receive_message(), FRAME_TIMEOUT_SECONDS)
                     if not isinstance(message, bytes):
                         break
-                    chunk = recording.append_frame(message)
-                    partial_result = await self._run_blocking(process_chunk, chunk)
+                    partial_result = await self._run_blocking(process_frame, message)
                     await send_message(self._websocket, partial_result)
         except TimeoutError as error:
             raise UtteranceTimeoutError("no frame or finish message arrived in time") from error
@@ -136,5 +144,5 @@ class SpeechConnection:
             self._unhandled_message = message
             raise _UtteranceCanceledError
         samples = recording.get_samples()
-        require_speech(samples)
+        await self._run_blocking(require_speech, samples)
         return samples

@@ -3,7 +3,6 @@
 import hashlib
 import json
 from collections.abc import Sequence
-from contextlib import nullcontext
 from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
@@ -13,6 +12,7 @@ from pydantic import BaseModel
 from myna.auth.sessions import open_account_transaction
 from myna.content.fields import Voice
 from myna.languages import TargetLanguage
+from myna.media.recordings import store_recording
 from myna.media.storage import get_recording_prefix
 from myna.resources import Resources
 from myna.speech.audio.codecs import MP3_BIT_RATE, encode_mp3
@@ -82,10 +82,15 @@ async def get_or_create_clip(
     clip, mp3 = await resources.speech_pool.run_task(
         _render_clip, f"{stem}.mp3", lines, language, speed
     )
-    async with open_account_transaction(resources, owner_id) if owner_id else nullcontext():
-        # The metadata is written last, because its presence marks the clip as complete.
-        await storage.write_file(clip.path, mp3)
-        await storage.write_file(f"{stem}.json", clip.model_dump_json().encode())
+    # The metadata is written last, because its presence marks the clip as complete.
+    files = [(clip.path, mp3), (f"{stem}.json", clip.model_dump_json().encode())]
+    if owner_id:
+        async with open_account_transaction(resources, owner_id):
+            for path, data in files:
+                await store_recording(resources, owner_id, path, data)
+    else:
+        for path, data in files:
+            await storage.write_file(path, data)
     return clip
 
 
