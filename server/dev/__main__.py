@@ -15,6 +15,7 @@ from dev.fixture_routes import router as fixture_router
 from dev.infrastructure import InfrastructureError, check_redis, create_database_if_missing
 from dev.isolation import open_isolated_settings
 from dev.logins import TEST_LOGIN_CODE, TEST_LOGINS, create_missing_logins
+from dev.processes import KEEP_ALIVE_TIMEOUT_SECONDS
 from dev.settings import load_dev_settings
 from dev.speech.selection import prepare_speech_models
 from dev.stand_ins import create_dev_adapters
@@ -40,7 +41,14 @@ def _run_api(settings: Settings, host: str, port: int, *extra_routers: APIRouter
     app = create_app(settings, create_dev_adapters(settings))
     for router in extra_routers:
         app.include_router(router)
-    uvicorn.run(app, host=host, port=port, access_log=False, timeout_graceful_shutdown=2)
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        access_log=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=2,
+    )
 
 
 @cli.command("prepare")

@@ -2,7 +2,6 @@
 
 import asyncio
 import subprocess
-import sys
 from collections.abc import AsyncIterator, Sequence
 from contextlib import ExitStack, asynccontextmanager
 from dataclasses import dataclass
@@ -12,13 +11,13 @@ from fastapi import FastAPI
 
 from dev.clients import wait_until_healthy
 from dev.ports import find_free_port
-from dev.processes import run_process
+from dev.processes import UVICORN_COMMAND, run_process
 from dev.settings import create_production_environment
 from dev.stand_ins import create_dev_adapters
 from myna.application import create_app
 from myna.settings import Settings
 
-API_COMMAND = [sys.executable, "-m", "uvicorn", "--factory", "dev.api_process:create_api"]
+API_COMMAND = [*UVICORN_COMMAND, "dev.api_process:create_api"]
 
 
 @dataclass(frozen=True)

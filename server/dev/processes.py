@@ -5,13 +5,16 @@ from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
 
-PRODUCTION_API_COMMAND = [
-    sys.executable,
-    "-um",
-    "uvicorn",
-    "--factory",
-    "myna.main:create_production_app",
+# Longer than the client keeps an idle connection. With Uvicorn's default of 5 s, the server can
+# close a connection while a request is on its way, and that request fails.
+KEEP_ALIVE_TIMEOUT_SECONDS = 130
+PRODUCTION_UVICORN_OPTIONS = [
+    *("--ws-max-size", "2097152"),
+    *("--timeout-keep-alive", str(KEEP_ALIVE_TIMEOUT_SECONDS)),
+    *("--timeout-graceful-shutdown", "30"),
 ]
+UVICORN_COMMAND = [sys.executable, "-um", "uvicorn", *PRODUCTION_UVICORN_OPTIONS, "--factory"]
+PRODUCTION_API_COMMAND = [*UVICORN_COMMAND, "myna.main:create_production_app"]
 WORKER_COMMAND = [sys.executable, "-um", "dev", "worker"]
 
 

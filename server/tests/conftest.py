@@ -16,6 +16,7 @@ from dev.accounts import Course, create_account
 from dev.isolation import open_isolated_settings
 from dev.mailbox import run_smtp_server
 from dev.ports import find_free_port
+from dev.processes import KEEP_ALIVE_TIMEOUT_SECONDS
 from dev.settings import create_production_environment
 from dev.stand_ins import create_dev_adapters
 from myna.application import create_app
@@ -47,7 +48,10 @@ async def app(settings):
 @pytest.fixture(scope="session")
 async def server_url(app):
     """The URL of `app`, served in this event loop so that tests can also open WebSockets."""
-    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_level="warning"))
+    config = uvicorn.Config(
+        app, lifespan="off", log_level="warning", timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS
+    )
+    server = uvicorn.Server(config)
     with socket.create_server(("127.0.0.1", 0)) as listener:
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         task = asyncio.create_task(server.serve([listener]))
