@@ -1,6 +1,12 @@
 """The operator's command line: `uv run myna --help`."""
 
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+
 import typer
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from myna.billing.commands import commands as billing_commands
 from myna.content.commands import commands as content_commands
@@ -17,6 +23,27 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 cli.add_typer(billing_commands)
 cli.add_typer(content_commands)
 cli.add_typer(speech_commands)
+
+
+@contextmanager
+def _report_configuration_errors() -> Iterator[None]:
+    """Print what an operator can fix, without a traceback."""
+    try:
+        yield
+    except ValidationError as error:
+        if error.title != Settings.__name__:
+            raise
+        for cause in error.errors():
+            typer.echo(f"{str(cause['loc'][0]).upper()}: {cause['msg']}", err=True)
+        sys.exit(1)
+    except OperationalError as error:
+        typer.echo(f"PostgreSQL at DATABASE_URL: {error.orig}", err=True)
+        sys.exit(1)
+
+
+@cli.callback()
+def prepare_command(context: typer.Context) -> None:
+    context.with_resource(_report_configuration_errors())
 
 
 @cli.command("migrate")
