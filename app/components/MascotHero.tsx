@@ -17,8 +17,9 @@ interface MascotHeroProps {
 
 /** The `hero` of a HeroPage: the mascot, half behind the panel. */
 export function MascotHero({ pose, headwear, children }: MascotHeroProps): ReactNode {
-  const { width, height } = useWindowDimensions();
-  const size = Math.min(children ? width * 0.44 : 220, height * 0.23);
+  const { width, height, fontScale } = useWindowDimensions();
+  const sizeBesideText = (width * 0.44) / Math.max(1, fontScale);
+  const size = Math.min(children ? sizeBesideText : 220, height * 0.23);
   return (
     <Row align="flex-end" justify="center">
       {children && (

@@ -2,11 +2,13 @@ import arrowLeftIcon from '@iconify-icons/fluent/arrow-left-24-filled';
 import arrowRightIcon from '@iconify-icons/fluent/arrow-right-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { EmphasizedText } from '@/components/EmphasizedText';
 import type { MascotPose } from '@/components/Mascot';
 import { MascotHero } from '@/components/MascotHero';
 import { Button, HeroPage, IconButton, Row, type TextProps } from '@/design-system';
+import { getMaxWordLength } from '@/domain/wordLength';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
 /** What the player supplies to each step. */
@@ -19,10 +21,11 @@ export interface StepControls {
 }
 
 /** The title shares its line with the mascot, so a long title or word needs smaller type. */
-function getTitleVariant(title: string): TextProps['variant'] {
-  const maxWordLength = Math.max(...title.split(/[ -]/).map((word) => word.length));
-  if (title.length <= 30 && maxWordLength <= 11) return 'title';
-  return title.length <= 50 && maxWordLength <= 14 ? 'section' : 'cardTitle';
+function getTitleVariant(title: string, fontScale: number): TextProps['variant'] {
+  const scaledLength = title.length * fontScale;
+  const scaledWordLength = getMaxWordLength(title) * fontScale;
+  if (scaledLength <= 30 && scaledWordLength <= 11) return 'title';
+  return scaledLength <= 50 && scaledWordLength <= 14 ? 'section' : 'cardTitle';
 }
 
 interface StepPageProps {
@@ -43,11 +46,17 @@ export function StepPage({
   children,
 }: StepPageProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   useHardwareBack(onBack);
 
   const hero = (
     <MascotHero pose={pose}>
-      <EmphasizedText role="heading" variant={getTitleVariant(title)} weight="extrabold">
+      <EmphasizedText
+        role="heading"
+        variant={getTitleVariant(title, fontScale)}
+        weight="extrabold"
+        maxFontSizeMultiplier={1.2}
+      >
         {title}
       </EmphasizedText>
     </MascotHero>

@@ -1,4 +1,7 @@
-import { test } from '../support/fixtures';
+import { buildEnrollment } from '@testing/builders';
+
+import { createLearner } from '../support/api';
+import { openApp, test } from '../support/fixtures';
 import { openSettings } from '../support/settings';
 
 test('settings', async ({ page, t, signIn, captureScreen }) => {
@@ -17,6 +20,9 @@ test('settings', async ({ page, t, signIn, captureScreen }) => {
     await captureScreen(`settings-${name}`);
     await page.getByRole('button', { name: t('common.close') }).click();
   }
+
+  await page.getByText(/^Myna \d/).scrollIntoViewIfNeeded();
+  await captureScreen('settings-about');
 });
 
 test('paywall', async ({ page, t, signIn, captureScreen }) => {
@@ -30,5 +36,26 @@ test('paywall', async ({ page, t, signIn, captureScreen }) => {
   await captureScreen('paywall-refused');
 
   await page.getByRole('button', { name: t('paywall.restore') }).click();
+  await page.getByText(t('paywall.outcomes.nothingToRestore')).waitFor();
+  await page.getByRole('link').last().scrollIntoViewIfNeeded();
   await captureScreen('paywall-nothing-to-restore');
+});
+
+test('paywall without a store', async ({ page, t, signIn, captureScreen }) => {
+  await signIn();
+  await page.goto(`${page.url()}?billing=unavailable`);
+  await openSettings(page, t);
+  await page.getByRole('button', { name: t('settings.plan.tiers.free') }).click();
+  await page.getByText(t('paywall.unavailable.title')).waitFor();
+  await captureScreen('paywall-unavailable');
+});
+
+test('render error', async ({ page, t, uiLanguage, captureScreen }) => {
+  // Home throws when no enrollment is active.
+  await page.route('**/enrollments', (route) =>
+    route.fulfill({ json: [buildEnrollment({ active: false })] }),
+  );
+  await openApp(page, await createLearner({ uiLanguage }));
+  await page.getByText(t('common.failure.title')).waitFor();
+  await captureScreen('render-error');
 });

@@ -21,6 +21,7 @@ import {
 } from '@/design-system';
 import type { DownloadStatus } from '@/domain/downloads';
 import { useDownloadActions, useFormatSize } from '@/hooks/useDownloads';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useDownloadProgressStore } from '@/stores/downloadProgress';
 
@@ -67,16 +68,21 @@ export function DownloadButton({ module, status }: DownloadControlProps): ReactN
   const formatSize = useFormatSize();
   const controlProps = useControlProps({ module, status });
   const fraction = useDownloadFraction(status);
-  const label =
-    status === 'downloading'
-      ? formatNumber(fraction, { style: 'percent' })
-      : t(`courses.download.statuses.${status}`, { size: formatSize(module.sizeBytes) });
+  const isNarrowWindow = useIsNarrowWindow();
+
+  function getLabel(): string {
+    if (status === 'downloading') return formatNumber(fraction, { style: 'percent' });
+    const size = formatSize(module.sizeBytes);
+    if (status === 'absent' && isNarrowWindow) return size;
+    return t(`courses.download.statuses.${status}`, { size });
+  }
+
   return (
     <Button
       size="small"
       variant={status === 'outdated' || status === 'failed' ? 'inverse' : 'secondary'}
       icon={STATUS_STYLES[status].icon}
-      label={label}
+      label={getLabel()}
       {...controlProps}
     />
   );

@@ -16,6 +16,7 @@ import {
   ThemeProvider,
   useTheme,
 } from '@/design-system';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { EmphasizedText } from '../EmphasizedText';
 import { Mascot, type MascotPose } from '../Mascot';
@@ -64,10 +65,11 @@ export function StateView({
   children,
   actions,
 }: StateViewProps): ReactNode {
+  const maxDiameter = useIsShortWindow() ? 220 : 280;
   return (
     <Entrance style={styles.container}>
       <Column gap="xs" align="center" justify="center" style={styles.message}>
-        <FlexibleArtwork minHeight={104} maxHeight={280}>
+        <FlexibleArtwork minHeight={104} maxHeight={maxDiameter}>
           {(diameter) => <StateArtwork pose={pose} badge={badge} diameter={diameter} />}
         </FlexibleArtwork>
         <EmphasizedText role="heading" variant="title" align="center" emphasis={{ color: 'brand' }}>

@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScrollingBody, StatusBarStyle } from './PageScaffold';
@@ -18,6 +19,7 @@ interface HeroPageProps {
   /** A `BottomPanel`, shown in place of `footer`. */
   bottomPanel?: ReactNode;
   gap?: Spacing;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function HeroPage({
   footer,
   bottomPanel,
   gap = 'md',
+  scrollViewRef,
   children,
 }: HeroPageProps): ReactNode {
   const { colors } = useTheme();
@@ -45,6 +48,7 @@ export function HeroPage({
     <View style={{ flex: 1, backgroundColor: colors.card }}>
       <ThemeProvider surface="card">
         <ScrollingBody
+          ref={scrollViewRef}
           footer={footer}
           bottomPanel={bottomPanel}
           gutter={spacing.lg}

@@ -42,6 +42,7 @@ interface ListRowProps {
   title: string;
   titleColor?: TextColor;
   subtitle?: string;
+  maxSubtitleLineCount?: number;
   /** The current setting. It moves below the title when both do not fit on one line. */
   value?: string;
   leading?: ReactNode;
@@ -54,6 +55,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  maxSubtitleLineCount,
   value,
   leading,
   trailing,
@@ -74,7 +76,7 @@ export function ListRow({
           )}
         </Row>
         {subtitle !== undefined && (
-          <Text variant="bodySmall" color="secondary">
+          <Text variant="bodySmall" color="secondary" numberOfLines={maxSubtitleLineCount}>
             {subtitle}
           </Text>
         )}

@@ -1,8 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { SystemBars } from 'react-native-edge-to-edge';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 
 import { useBottomInset } from './useBottomInset';
 import { WHITE } from '../primitives/palette';
@@ -16,6 +20,7 @@ export function StatusBarStyle(): ReactNode {
 }
 
 interface ScrollingBodyProps extends ScrollViewProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   footer?: ReactNode;
   /** Spans the full width and applies the bottom inset itself, unlike `footer`. */
   bottomPanel?: ReactNode;
@@ -34,6 +39,7 @@ export function ScrollingBody({
   const [footerHeight, setFooterHeight] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  // An overflow of spacing.sm or less hides only the content's padding.
   const hasOverflow = contentHeight - viewportHeight > spacing.sm;
 
   return (

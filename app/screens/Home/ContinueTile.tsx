@@ -14,13 +14,15 @@ import type { NextLesson } from '@/domain/courseProgress';
 import { useActiveEnrollment } from '@/hooks/useAccount';
 import { useCourseProgress } from '@/hooks/useCourseProgress';
 import { useIsModuleOpen } from '@/hooks/useIsModuleOpen';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useOpenDestination } from '@/hooks/useOpenDestination';
 
 const LESSON_STEP_COUNT = 6;
 
 function TileButton(props: ComponentProps<typeof Button>): ReactNode {
-  return <Button variant="inverse" size="medium" icon={playIcon} {...props} />;
+  const size = useIsNarrowWindow() ? 'small' : 'medium';
+  return <Button variant="inverse" size={size} icon={playIcon} {...props} />;
 }
 
 function NextLessonTile({ module, lesson, stepIndex }: NextLesson): ReactNode {

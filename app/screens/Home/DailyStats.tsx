@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { DailyGoalRing } from '@/components/progress/DailyGoalRing';
 import { Card, Column, Icon, Row, spacing, Span, Text, typography } from '@/design-system';
 import { type ActivitySummary, DAILY_GOAL_XP } from '@/domain/activities';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { StreakSheet } from './StreakSheet';
 
@@ -17,11 +18,12 @@ interface DailyStatProps {
 }
 
 function DailyStat({ artwork, label, onPress, children }: DailyStatProps): ReactNode {
+  const variant = useIsNarrowWindow() ? 'cardTitle' : 'section';
   return (
     <Card gap="xs" onPress={onPress} style={styles.card}>
       {artwork}
       <Column flex={1}>
-        <Text variant="section" weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant={variant} weight="extrabold" numberOfLines={1} adjustsFontSizeToFit>
           {children}
         </Text>
         <Text variant="caption" color="secondary">

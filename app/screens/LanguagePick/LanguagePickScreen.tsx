@@ -5,9 +5,10 @@ import housePicture from '@iconify-icons/fluent-emoji-flat/house-with-garden';
 import memoPicture from '@iconify-icons/fluent-emoji-flat/memo';
 import parrotPicture from '@iconify-icons/fluent-emoji-flat/parrot';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { Goal, TargetLanguage } from '@/api/generated';
 import { createEnrollmentMutation } from '@/api/generated/@tanstack/react-query.gen';
@@ -24,6 +25,7 @@ import {
   spacing,
   Text,
 } from '@/design-system';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { showErrorToast } from '@/i18n/errorMessages';
 import type { ScreenProps } from '@/navigators/types';
 import { useAccountStore } from '@/stores/account';
@@ -40,6 +42,8 @@ const GOAL_PICTURES: Record<Goal, IconData> = {
 
 export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>): ReactNode {
   const { t } = useTranslation();
+  const isNarrowWindow = useIsNarrowWindow();
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [targetLang, setTargetLang] = useState<TargetLanguage>();
   const [goal, setGoal] = useState<Goal>();
   const isPlacementDone = useAccountStore((state) =>
@@ -60,6 +64,12 @@ export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>):
     onError: showErrorToast,
   });
 
+  function selectLanguage(language: TargetLanguage): void {
+    setTargetLang(language);
+    // On a small phone, the goals start below the footer.
+    if (!goal) scrollViewRef.current?.scrollToEnd();
+  }
+
   // Before the first course, the previous step is signing in.
   const goBack = (): void => (navigation.canGoBack() ? navigation.goBack() : endSession());
 
@@ -67,10 +77,11 @@ export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>):
     <HeroPage
       gap="sm"
       growingPart="hero"
+      scrollViewRef={scrollViewRef}
       header={<IconButton icon={arrowLeftIcon} label={t('common.back')} onPress={goBack} />}
       hero={
         <MascotHero pose="thinking">
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.1}>
+          <Text role="heading" variant="title">
             {t('languagePick.title')}
           </Text>
         </MascotHero>
@@ -92,7 +103,7 @@ export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>):
           <OptionCard
             key={language}
             state={language === targetLang ? 'selected' : 'idle'}
-            onPress={() => setTargetLang(language)}
+            onPress={() => selectLanguage(language)}
             style={styles.language}
           >
             <Flag language={language} size={30} />
@@ -111,7 +122,7 @@ export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>):
             key={option}
             state={option === goal ? 'selected' : 'idle'}
             onPress={() => setGoal(option)}
-            style={styles.goal}
+            style={[styles.goal, { flexBasis: isNarrowWindow ? '45%' : '30%' }]}
           >
             <Icon icon={GOAL_PICTURES[option]} size={40} />
             <Text variant="bodySmall" weight="semibold" align="center">
@@ -137,7 +148,6 @@ const styles = StyleSheet.create({
   },
   goalHeading: { paddingTop: spacing.xs },
   goal: {
-    flexBasis: '30%',
     flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xxs,

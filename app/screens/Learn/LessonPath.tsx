@@ -3,7 +3,7 @@ import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import playIcon from '@iconify-icons/fluent/play-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ModuleRead } from '@/api/generated';
 import {
@@ -17,12 +17,14 @@ import {
   Touchable,
   useTheme,
 } from '@/design-system';
+import { getMaxWordLength } from '@/domain/wordLength';
 import { useLocalization } from '@/hooks/useLocalization';
 
 const NODES_PER_ROW = 3;
 const NODE_SIZE = 56;
 const RING_SIZE = 70;
 const CONNECTOR_HEIGHT = 6;
+const TITLE_CHARACTER_WIDTH = 8;
 const STATUS_ICONS = { finished: checkmarkIcon, next: playIcon, locked: lockIcon };
 
 type LessonStatus = keyof typeof STATUS_ICONS | 'open';
@@ -64,6 +66,13 @@ function Connector({ isSolid }: { isSolid: boolean }): ReactNode {
   );
 }
 
+/** False when a word of `titles` is wider than the space below its node. */
+function useTitlesFitBelowNodes(titles: string[]): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  const maxTitleWidth = (width - 2 * spacing.md) / NODES_PER_ROW - 2 * spacing.xxs;
+  return getMaxWordLength(...titles) * TITLE_CHARACTER_WIDTH * fontScale <= maxTitleWidth;
+}
+
 interface LessonPathProps {
   lessons: ModuleRead['lessons'];
   finishedLessonIds: Set<string>;
@@ -79,6 +88,7 @@ export function LessonPath({
 }: LessonPathProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText } = useLocalization();
+  const isHorizontal = useTitlesFitBelowNodes(lessons.map(({ title }) => localizeText(title)));
   const nextLesson = lessons.find(({ id }) => !finishedLessonIds.has(id));
 
   function getLessonStatus(lessonId: string): LessonStatus {
@@ -88,27 +98,25 @@ export function LessonPath({
   }
 
   return (
-    <Row wrap align="flex-start" style={styles.path}>
+    <Row wrap align="flex-start" style={[styles.path, { rowGap: isHorizontal ? spacing.md : 0 }]}>
       {lessons.map((lesson, index) => {
         const status = getLessonStatus(lesson.id);
         const title = localizeText(lesson.title);
         const isRowEnd = (index + 1) % NODES_PER_ROW === 0 || index === lessons.length - 1;
         return (
-          <Column key={lesson.id} style={styles.cell}>
-            {!isRowEnd && <Connector isSolid={status === 'finished'} />}
+          <Column key={lesson.id} style={{ width: isHorizontal ? '33.3%' : '100%' }}>
+            {isHorizontal && !isRowEnd && <Connector isSolid={status === 'finished'} />}
             <Touchable
               aria-label={t(`courses.statusLabels.${status}`, { title })}
               onPress={() => onOpenLesson(lesson.id)}
-              style={styles.lesson}
+              style={[styles.lesson, !isHorizontal && styles.lessonRow]}
             >
               <LessonNode status={status} order={lesson.order} />
               <Text
                 variant="bodySmall"
                 weight={status === 'next' ? 'bold' : 'medium'}
                 color={status === 'next' ? 'text' : 'secondary'}
-                align="center"
-                android_hyphenationFrequency="normal"
-                style={styles.title}
+                style={isHorizontal && styles.titleBelowNode}
               >
                 {title}
               </Text>
@@ -123,10 +131,10 @@ export function LessonPath({
 const centered = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const styles = StyleSheet.create({
-  path: { rowGap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  cell: { width: '33.3%' },
+  path: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
   lesson: { alignItems: 'center', gap: 6, paddingHorizontal: spacing.xxs },
-  title: { maxWidth: '100%', fontSize: 13, lineHeight: 18 },
+  lessonRow: { flexDirection: 'row', gap: spacing.sm },
+  titleBelowNode: { maxWidth: '100%', fontSize: 13, lineHeight: 18, textAlign: 'center' },
   ring: {
     ...centered,
     width: RING_SIZE,

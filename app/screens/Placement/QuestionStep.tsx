@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { PlacementQuestionRead } from '@/api/generated';
 import { MascotHero } from '@/components/MascotHero';
@@ -10,12 +9,10 @@ import { ClipPlayer } from '@/components/speech/ClipPlayer';
 import { Button, Column, Entrance, HeroPage, Row, spacing, Text } from '@/design-system';
 import { bindPunctuation } from '@/domain/punctuation';
 import { GAP_MARKER } from '@/domain/questions';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useServices } from '@/services/context';
 
 import type { PlacementActions } from './usePlacementAttempt';
-
-// In a lower window, the mascot would push the last options out of view.
-const MIN_MASCOT_WINDOW_HEIGHT = 780;
 
 interface QuestionStepProps {
   question: PlacementQuestionRead;
@@ -26,7 +23,7 @@ interface QuestionStepProps {
 export function QuestionStep({ question, header, actions }: QuestionStepProps): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const hasMascot = useWindowDimensions().height >= MIN_MASCOT_WINDOW_HEIGHT;
+  const hasMascot = !useIsShortWindow();
   const [selectedOption, setSelectedOption] = useState<string | null>(null);
   const { itemId, skill, prompt, options, clip } = question;
 

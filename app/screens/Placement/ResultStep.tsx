@@ -20,6 +20,7 @@ import {
   Text,
 } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 import { useServices } from '@/services/context';
 
@@ -36,7 +37,7 @@ function LevelHero({ level }: { level: Level }): ReactNode {
         <Text variant="label">
           {t('placement.result.label', { language: t(`common.languages.${targetLang}`) })}
         </Text>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1}>
+        <Text role="heading" variant="display">
           {level}
         </Text>
         <Text variant="cardTitle" maxFontSizeMultiplier={1.2}>
@@ -76,8 +77,10 @@ export function ResultStep({ result }: { result: PlacementResult }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const isShortWindow = useIsShortWindow();
   useEffect(() => haptics.playPattern('success'), [haptics]);
 
+  const startModuleCard = result.startModule && <StartModuleCard module={result.startModule} />;
   return (
     <HeroPage
       growingPart="hero"
@@ -92,6 +95,7 @@ export function ResultStep({ result }: { result: PlacementResult }): ReactNode {
       <Text role="heading" variant="section" weight="extrabold">
         {result.level === 'A1' ? t('placement.result.beginnerTitle') : t('placement.result.title')}
       </Text>
+      {isShortWindow && startModuleCard}
       <Row gap="xxs" aria-hidden>
         {Object.values(Level).map((level) => (
           <LevelPill
@@ -104,7 +108,7 @@ export function ResultStep({ result }: { result: PlacementResult }): ReactNode {
         ))}
       </Row>
       <SkillBars result={result} />
-      {result.startModule && <StartModuleCard module={result.startModule} />}
+      {!isShortWindow && startModuleCard}
     </HeroPage>
   );
 }

@@ -9,6 +9,8 @@ import { Button, Card, Column, Entrance, HeroPage, Row, spacing, Text } from '@/
 import { bindPunctuation } from '@/domain/punctuation';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import type { PlacementActions } from './usePlacementAttempt';
 
@@ -20,6 +22,9 @@ interface SentenceStepProps {
 
 export function SentenceStep({ sentence, header, actions }: SentenceStepProps): ReactNode {
   const { t } = useTranslation();
+  // The learner cannot scroll while holding the microphone button, so the sentence must fit.
+  const isShortWindow = useIsShortWindow();
+  const sentenceVariant = useIsNarrowWindow() ? 'cardTitle' : 'section';
   const { itemId, text } = sentence;
   const { recorder, attempt, error, resendRecording } = usePronunciationScorer({
     text,
@@ -67,12 +72,16 @@ export function SentenceStep({ sentence, header, actions }: SentenceStepProps): 
   );
   return (
     <HeroPage
-      growingPart="hero"
+      growingPart={isShortWindow ? 'panel' : 'hero'}
       header={header}
-      hero={<MascotHero pose={recorder.status === 'idle' ? 'speaking' : 'listening'} />}
+      hero={
+        !isShortWindow && (
+          <MascotHero pose={recorder.status === 'idle' ? 'speaking' : 'listening'} />
+        )
+      }
       footer={footer}
     >
-      <Entrance style={{ gap: spacing.md }}>
+      <Entrance style={{ flexGrow: 1, gap: spacing.md }}>
         <Column gap="xxs">
           <Text variant="label" color="brand">
             {t('placement.skills.speaking')}
@@ -81,8 +90,8 @@ export function SentenceStep({ sentence, header, actions }: SentenceStepProps): 
             {t('placement.readAloud')}
           </Text>
         </Column>
-        <Card style={{ paddingVertical: spacing.xl }}>
-          <Text role="heading" variant="section" align="center">
+        <Card style={{ flexGrow: 1, justifyContent: 'center' }}>
+          <Text role="heading" variant={sentenceVariant} align="center">
             {bindPunctuation(text)}
           </Text>
         </Card>

@@ -58,6 +58,6 @@ export function SkillBars({ result }: { result: PlacementResult }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: '36%' },
-  value: { minWidth: 44 },
+  label: { minWidth: '42%' },
+  value: { minWidth: 48 },
 });

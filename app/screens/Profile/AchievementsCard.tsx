@@ -7,16 +7,16 @@ import { AchievementIcon } from '@/components/progress/AchievementIcon';
 import { Card, Column, Icon, Row, Text } from '@/design-system';
 import { groupAchievements } from '@/domain/achievements';
 import type { ActivitySummary } from '@/domain/activities';
-
-const PREVIEW_COUNT = 4;
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 /** Shows the hardest earned achievements, followed by the nearest locked ones. */
 export function AchievementsCard({ summary }: { summary: ActivitySummary }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const previewCount = useIsNarrowWindow() ? 3 : 4;
   const { earned, locked } = groupAchievements(summary);
-  const lockedPreviewCount = Math.max(1, PREVIEW_COUNT - earned.length);
-  const preview = [...earned, ...locked.slice(0, lockedPreviewCount)].slice(-PREVIEW_COUNT);
+  const lockedPreviewCount = Math.max(1, previewCount - earned.length);
+  const preview = [...earned, ...locked.slice(0, lockedPreviewCount)].slice(-previewCount);
 
   return (
     <Card gap="sm" onPress={() => navigation.navigate('Achievements')}>

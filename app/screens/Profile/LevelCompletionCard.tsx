@@ -16,7 +16,12 @@ function LevelRing({ level, fraction }: { level: Level; fraction: number }): Rea
   return (
     <Column gap="xxs" align="center">
       <ProgressRing label={level} fraction={fraction} size={45}>
-        <Text variant="bodySmall" weight="bold" color={isStarted ? 'text' : 'secondary'}>
+        <Text
+          variant="bodySmall"
+          weight="bold"
+          color={isStarted ? 'text' : 'secondary'}
+          maxFontSizeMultiplier={1.3}
+        >
           {level}
         </Text>
       </ProgressRing>

@@ -6,6 +6,7 @@ import globeIcon from '@iconify-icons/fluent/globe-24-filled';
 import helpIcon from '@iconify-icons/fluent/question-circle-24-filled';
 import shieldIcon from '@iconify-icons/fluent/shield-24-filled';
 import targetIcon from '@iconify-icons/fluent/target-arrow-24-filled';
+import Constants from 'expo-constants';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +23,7 @@ import {
   Page,
   SegmentedControl,
   spacing,
+  Text,
 } from '@/design-system';
 import { NATIVE_LANGUAGE_NAMES } from '@/domain/languages';
 import { useActiveEnrollment } from '@/hooks/useAccount';
@@ -112,6 +114,10 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
           />
         ))}
       </ListGroup>
+
+      <Text variant="caption" color="secondary" align="center">
+        Myna {Constants.expoConfig?.version}
+      </Text>
 
       <InterfaceLanguageSheet
         isOpen={openSheet === 'language'}

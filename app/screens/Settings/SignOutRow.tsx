@@ -24,6 +24,7 @@ export function SignOutRow(): ReactNode {
         leading={<IconTile icon={signOutIcon} />}
         title={t('settings.signOut.title')}
         subtitle={email}
+        maxSubtitleLineCount={1}
         trailing={null}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -73,6 +73,7 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
   );
   return (
     <HeroPage
+      gap="sm"
       header={<ExitButton kind="back" />}
       hero={!isShortWindow && <MascotHero pose="neutral" />}
       footer={footer}
@@ -96,20 +97,22 @@ export function CodeEntryScreen({ route }: ScreenProps<'CodeEntry'>): ReactNode 
           </Text>
         )}
       </Column>
-      <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
-      {!needsNewCode && (
-        <Row wrap justify="center">
-          <Text variant="bodySmall" color="secondary">
-            {t('auth.code.validity')}
-          </Text>
-          <Button
-            variant="text"
-            size="small"
-            style={{ paddingHorizontal: spacing.xxs }}
-            {...resendButtonProps}
-          />
-        </Row>
-      )}
+      <Column gap="xxs">
+        <CodeInput code={code} hasError={signIn.isError} onChange={changeCode} />
+        {!needsNewCode && (
+          <Row wrap justify="center">
+            <Text variant="bodySmall" color="secondary">
+              {t('auth.code.validity')}
+            </Text>
+            <Button
+              variant="text"
+              size="small"
+              style={{ paddingHorizontal: spacing.xxs }}
+              {...resendButtonProps}
+            />
+          </Row>
+        )}
+      </Column>
     </HeroPage>
   );
 }

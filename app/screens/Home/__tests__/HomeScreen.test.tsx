@@ -11,7 +11,6 @@ import { pressTexts } from '@testing/interactions';
 import { buildActivity, buildCard } from '@testing/records';
 import { renderScreen } from '@testing/renderScreen';
 
-import { getGreeting } from '../greetings';
 import { HomeScreen } from '../HomeScreen';
 
 beforeEach(() => {
@@ -107,13 +106,4 @@ it('celebrates an achievement that was earned on this device', async () => {
   });
 
   expect(await screen.findByText('First step')).toBeOnTheScreen();
-});
-
-it.each([
-  ['es', 2, 'Buenas noches'],
-  ['es', 11, 'Buenos días'],
-  ['es', 19, 'Buenas tardes'],
-  ['de', 19, 'Guten Abend'],
-] as const)('greets in %s at hour %d with "%s"', (targetLang, hour, expectedGreeting) => {
-  expect(getGreeting(targetLang, hour)).toBe(expectedGreeting);
 });

@@ -82,7 +82,7 @@ it('leaves the screen after skipping', async () => {
   apiMock.onPost('/placement/skip').reply(200, buildEnrollment());
   const { navigationActions } = await renderScreen(PlacementScreen);
 
-  await pressTexts('Skip test', 'Continue at A1');
+  await pressTexts('Skip', 'Continue at A1');
 
   await waitFor(() => expect(navigationActions).toMatchObject([{ type: 'GO_BACK' }]));
 });
