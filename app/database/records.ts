@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit';
+
 import type { SyncPage } from '@/api/generated';
 import type { SqlConnection, SqlParameters } from '@/services/sqlite';
 
@@ -84,7 +86,7 @@ export async function hasPendingRecords(connection: SqlConnection): Promise<bool
 /** Runs one statement per table, with that table's records as a JSON array. */
 async function runForEachTable(
   connection: SqlConnection,
-  records: SyncRecord[],
+  records: Pick<SyncRecord, 'kind'>[],
   createSql: (tableName: string) => string,
 ): Promise<void> {
   for (const kind of RECORD_KINDS) {
@@ -102,7 +104,7 @@ export async function markRecordsUploaded(
 ): Promise<void> {
   await runForEachTable(
     connection,
-    records,
+    records.map((record) => pick(record, ['kind', 'id', 'updatedAt'])),
     (tableName) => `
       UPDATE ${tableName} SET is_pending = FALSE
       WHERE (id, record ->> 'updatedAt') IN
