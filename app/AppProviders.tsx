@@ -8,19 +8,15 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient } from '@/api/queryClient';
-import { ErrorState } from '@/components/states/QueryStates';
-import { StandalonePage, ThemeProvider } from '@/design-system';
+import { AppErrorPage } from '@/components/states/AppErrorPage';
+import { ThemeProvider } from '@/design-system';
 import { i18n } from '@/i18n';
 import { ServicesContext } from '@/services/context';
 import type { Services } from '@/services/types';
 import { usePreferencesStore } from '@/stores/preferences';
 
 function RenderErrorFallback({ error, resetErrorBoundary }: FallbackProps): ReactNode {
-  return (
-    <StandalonePage>
-      <ErrorState error={error} onRetry={resetErrorBoundary} />
-    </StandalonePage>
-  );
+  return <AppErrorPage error={error} onRetry={resetErrorBoundary} />;
 }
 
 export function AppProviders({
