@@ -119,3 +119,16 @@ test('a whole TOEFL test, with a restart, reaches its result', async ({ page, t,
   await page.getByRole('button', { name: /^Speaking/ }).click();
   await expect(page.getByText(t('exams.review.transcript')).first()).toBeVisible();
 });
+
+test('answers that arrive after the deadline are reported', async ({ page, t, signIn }) => {
+  const driver = new MockTestDriver(page, t, await signIn({ isPremium: true, targetLang: 'en' }));
+  await driver.createAttempt('IELTS', 'reading');
+  await driver.startStage();
+
+  await page.context().setOffline(true);
+  await driver.answerPart();
+  await driver.expireStage({ overtimeSeconds: 60 });
+  await page.context().setOffline(false);
+
+  await expect(page.getByText(t('exams.lateAnswers.message', { count: 13 }))).toBeVisible();
+});

@@ -1,16 +1,21 @@
-import { ExamSection } from '@/api/generated';
+import type { Route } from '@playwright/test';
+
+import { createExamAttempt, ExamSection, getExamCourse } from '@/api/generated';
 
 import { test } from '../support/fixtures';
-import { pressButton } from '../support/lessons';
+import { answerQuestions, pressButton } from '../support/lessons';
 import { MockTestDriver, openExamPrep } from '../support/MockTestDriver';
 
 const LEARNER = { isPremium: true, targetLang: 'en', level: 'B2' } as const;
+const EXAMS_URL = /\/exams$/;
 const FAULTY_SENTENCES = 'He go to work by bus. I am agree that it is a important change. ';
 
 test.setTimeout(300_000);
 
 test('exam lessons and guides', async ({ page, t, signIn, captureScreen }) => {
-  await signIn(LEARNER);
+  const { client } = await signIn(LEARNER);
+  const { data: course } = await getExamCourse({ client, path: { examType: 'IELTS' } });
+  const lesson = course.lessons.find(({ section }) => section === 'writing');
   await openExamPrep(page, t);
   await page.getByText(t('exams.sections.writing')).waitFor();
   await captureScreen('exams-prep');
@@ -33,7 +38,15 @@ test('exam lessons and guides', async ({ page, t, signIn, captureScreen }) => {
   await captureScreen('exams-prep-solution');
   await pressButton(page, t('common.continue'));
   await captureScreen('exams-prep-practice');
-  await pressButton(page, t('common.close'));
+  await answerQuestions(page, t, lesson?.practice.questions ?? []);
+  await pressButton(page, t('lesson.finish'));
+  await captureScreen('exams-prep-summary');
+  await pressButton(page, t('common.done'));
+  await page
+    .getByRole('button', { name: t('exams.sections.writing') })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen('exams-prep-section-tests');
   await pressButton(page, t('common.back'));
 
   await pressButton(page, t('exams.start'));
@@ -41,6 +54,64 @@ test('exam lessons and guides', async ({ page, t, signIn, captureScreen }) => {
   await page.context().setOffline(true);
   await pressButton(page, t('common.back'));
   await captureScreen('exams-prep-offline');
+});
+
+test('exam prep while loading, failed and locked', async ({ page, t, signIn, captureScreen }) => {
+  await signIn(LEARNER);
+  const pendingRoute = new Promise<Route>((resolve) => void page.route(EXAMS_URL, resolve));
+  await openExamPrep(page, t);
+  await captureScreen('exams-state-loading');
+
+  await (await pendingRoute).fulfill({ status: 429, json: { code: 'rate_limit_exceeded' } });
+  await captureScreen('exams-state-error');
+
+  await page.route(EXAMS_URL, (route) =>
+    route.fulfill({ status: 403, json: { code: 'premium_required' } }),
+  );
+  await pressButton(page, t('common.tryAgain'));
+  await captureScreen('exams-state-locked');
+});
+
+test('attempt history', async ({ page, t, signIn, captureScreen }) => {
+  const { client } = await signIn(LEARNER);
+  for (const section of Object.values(ExamSection))
+    await createExamAttempt({ client, body: { examId: 'ielts-1', section } });
+  await openExamPrep(page, t);
+  await page
+    .getByText(t('exams.affiliationNotice', { examType: 'IELTS' }))
+    .scrollIntoViewIfNeeded();
+  await captureScreen('exams-history-resume');
+
+  await page.getByText(`${t('exams.sections.speaking')} ·`).click();
+  await captureScreen('exams-history');
+  await pressButton(page, t('exams.tests.showOlder'));
+  await page.getByLabel(t('exams.deletion.action')).nth(3).click();
+  await captureScreen('exams-history-deletion');
+});
+
+test('interrupted section', async ({ page, t, signIn, captureScreen }) => {
+  const driver = new MockTestDriver(page, t, await signIn(LEARNER));
+  await driver.createAttempt('IELTS', 'reading');
+  await driver.startStage();
+  await pressButton(page, t('common.close'));
+  await captureScreen('exams-stage-exit');
+  await pressButton(page, t('common.cancel'));
+
+  // The driver's route would forward the submission even while the page is offline.
+  await page.unrouteAll();
+  await page.context().setOffline(true);
+  await pressButton(page, t('common.next'));
+  await page.getByText(t('exams.inputs.choose')).first().click();
+  await captureScreen('exams-stage-picker');
+  await page.getByRole('dialog').getByRole('radio').first().click();
+  await pressButton(page, t('exams.overview.title'));
+  await pressButton(page, t('exams.overview.submit'));
+  await captureScreen('exams-stage-submission-offline');
+
+  await driver.expireStage({ overtimeSeconds: 60 });
+  await page.context().setOffline(false);
+  await page.getByText(t('exams.lateAnswers.title')).waitFor();
+  await captureScreen('exams-stage-late-answers');
 });
 
 test('IELTS mock test', async ({ page, t, signIn, captureScreen }) => {
@@ -51,6 +122,8 @@ test('IELTS mock test', async ({ page, t, signIn, captureScreen }) => {
 
   await driver.startStage();
   await driver.answerPart();
+  await captureScreen('exams-ielts-gaps');
+  await page.getByText('(8)').click();
   await captureScreen('exams-ielts-table');
   await pressButton(page, t('common.next'));
   await driver.answerPart(1);
@@ -58,6 +131,7 @@ test('IELTS mock test', async ({ page, t, signIn, captureScreen }) => {
   await captureScreen('exams-ielts-map');
   await driver.submitStage();
 
+  await captureScreen('exams-ielts-break');
   await driver.startStage();
   await captureScreen('exams-ielts-reading');
   await driver.answerPart();

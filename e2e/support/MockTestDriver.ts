@@ -2,7 +2,13 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import axios, { type AxiosInstance } from 'axios';
 import type { TFunction } from 'i18next';
 
-import type { ExamAnswer, ExamAttemptRead, ExamStageRead, ExamType } from '@/api/generated';
+import type {
+  ExamAnswer,
+  ExamAttemptRead,
+  ExamSection,
+  ExamStageRead,
+  ExamType,
+} from '@/api/generated';
 import { type ExamQuestion, formatQuestionNumber, listQuestions } from '@/domain/examQuestions';
 
 import { getApiUrl, type Learner } from './api';
@@ -35,12 +41,13 @@ export class MockTestDriver {
     });
   }
 
-  /** Opens the directions of the first whole test of `examType`. */
-  async createAttempt(examType: ExamType): Promise<void> {
+  /** Opens the directions of the first test of `examType`, or of its `section`. */
+  async createAttempt(examType: ExamType, section?: ExamSection): Promise<void> {
     const { page, t } = this;
     await openExamPrep(page, t);
     await page.getByRole('radio', { name: examType }).click();
     await pressButton(page, t('exams.start'));
+    if (section) await page.getByRole('radio', { name: t(`exams.sections.${section}`) }).click();
     await pressButton(page, t('common.continue'));
     await page.getByText(t('exams.directions.timerAdvice')).waitFor();
     const { data: attempts } = await this.api.get<ExamAttemptRead[]>('/exam-attempts');
@@ -62,9 +69,10 @@ export class MockTestDriver {
     return (await this.getAttempt()).stage;
   }
 
-  async expireStage(): Promise<void> {
+  async expireStage({ overtimeSeconds = 0 } = {}): Promise<void> {
     const { stage, serverTime } = await this.getAttempt();
-    await this.advanceClock((Date.parse(stage?.deadline ?? '') - Date.parse(serverTime)) / 1000);
+    const remainingSeconds = (Date.parse(stage?.deadline ?? '') - Date.parse(serverTime)) / 1000;
+    await this.advanceClock(remainingSeconds + overtimeSeconds);
   }
 
   async restartApp(): Promise<void> {

@@ -1,4 +1,4 @@
-import playIcon from '@iconify-icons/fluent/play-24-filled';
+import arrowRightIcon from '@iconify-icons/fluent/arrow-right-24-filled';
 import timerIcon from '@iconify-icons/fluent/timer-24-filled';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -16,7 +16,7 @@ import { AttemptRow } from './AttemptRow';
 function RowButton(props: { label: string; onPress: () => void }): ReactNode {
   const isNarrowWindow = useIsNarrowWindow();
   return isNarrowWindow ? (
-    <IconButton variant="brand" icon={playIcon} {...props} />
+    <IconButton variant="brand" icon={arrowRightIcon} {...props} />
   ) : (
     <Button size="small" {...props} />
   );

@@ -25,11 +25,16 @@ export function ResultHero({
           <Text variant="title">{t('exams.result.notScored')}</Text>
         ) : (
           <>
-            <CountUp
-              variant="display"
-              value={total * 2}
-              formatValue={(halfBands) => formatBand(halfBands / 2)}
-            />
+            <Row gap="xxs" align="baseline">
+              <CountUp
+                variant="display"
+                value={total * 2}
+                formatValue={(halfBands) => formatBand(halfBands / 2)}
+              />
+              <Text variant="cardTitle" color="secondary" maxFontSizeMultiplier={1.2}>
+                /{maxBand}
+              </Text>
+            </Row>
             <Text variant="cardTitle" maxFontSizeMultiplier={1.2}>
               {level ? t('exams.result.level', { level }) : t('exams.result.belowB1')}
             </Text>
