@@ -15,7 +15,7 @@ import { PairMatcher } from './PairMatcher';
 import { TypedAnswerField } from './TypedAnswerField';
 import { WordTiles } from './WordTiles';
 
-const SENTENCE_FIELD_HEIGHT = 96;
+const SENTENCE_FIELD_HEIGHT = 72;
 
 interface InputProps<QuestionType> {
   question: QuestionType;

@@ -3,7 +3,6 @@ import dismissIcon from '@iconify-icons/fluent/dismiss-24-filled';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { TargetLanguage } from '@/api/generated';
 import {
@@ -19,6 +18,7 @@ import {
 import { stripEmphasis } from '@/domain/emphasis';
 import type { Answer, Question } from '@/domain/questions';
 import type { Verdict } from '@/domain/typedAnswers';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { EmphasizedText } from '../EmphasizedText';
@@ -56,7 +56,7 @@ export function FeedbackPanel({
 }: FeedbackPanelProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText } = useLocalization();
-  const mascotSize = useWindowDimensions().height / 8;
+  const isShortWindow = useIsShortWindow();
   const { tone, icon, pose } = VERDICT_STYLES[verdict];
 
   const title =
@@ -74,29 +74,39 @@ export function FeedbackPanel({
   const continueButton = (
     <Button variant={tone} label={continueLabel} isLoading={isLoading} onPress={onContinue} />
   );
+  const explanation = (
+    <>
+      {solution !== null && (
+        <Column>
+          <Text variant="bodySmall" color="secondary">
+            {t('questions.solution')}
+          </Text>
+          <EmphasizedText weight="bold">{solution}</EmphasizedText>
+        </Column>
+      )}
+      <EmphasizedText>{reason}</EmphasizedText>
+    </>
+  );
+  // At full width the explanation takes fewer lines, and the panel covers less of the question.
+  const isFullWidth = isShortWindow || solution !== null;
   return (
     <Entrance>
-      <BottomPanel footer={continueButton}>
-        <Row gap="xs">
-          <Column flex={1} gap="xs">
-            <Row gap="xs">
-              <IconTile icon={icon} fill={tone} size={32} />
-              <Text role="heading" variant="section" weight="extrabold" color={tone}>
-                {title}
-              </Text>
-            </Row>
-            {solution !== null && (
-              <Column>
-                <Text variant="bodySmall" color="secondary">
-                  {t('questions.solution')}
+      <BottomPanel maxHeightFraction={0.65} footer={continueButton}>
+        <Column gap="xs">
+          <Row gap="xs">
+            <Column flex={1} gap="xs">
+              <Row gap="xs">
+                <IconTile icon={icon} fill={tone} size={32} />
+                <Text role="heading" variant="section" weight="extrabold" color={tone}>
+                  {title}
                 </Text>
-                <EmphasizedText weight="bold">{solution}</EmphasizedText>
-              </Column>
-            )}
-            <EmphasizedText>{reason}</EmphasizedText>
-          </Column>
-          <Mascot pose={pose} size={mascotSize} style={{ alignSelf: 'flex-start' }} />
-        </Row>
+              </Row>
+              {!isFullWidth && explanation}
+            </Column>
+            <Mascot pose={pose} size={isFullWidth ? 48 : 104} />
+          </Row>
+          {isFullWidth && explanation}
+        </Column>
       </BottomPanel>
     </Entrance>
   );

@@ -16,9 +16,10 @@ import {
 } from '@/design-system';
 import { bindPunctuation } from '@/domain/punctuation';
 import { includesPair, type Pair } from '@/domain/questions';
+import { getMaxWordLength } from '@/domain/wordLength';
 
 const PAIR_FILLS = ['violet', 'lemon', 'pink', 'brand'] as const;
-/** A longer word fits half of a small screen only in smaller type. */
+/** A longer word needs smaller type and more than half of a small screen. */
 const MAX_BODY_WORD_LENGTH = 12;
 
 /** An index into a `Pair`. */
@@ -43,9 +44,10 @@ export function PairMatcher({
 }: PairMatcherProps): ReactNode {
   const { t } = useTranslation();
   const [selection, setSelection] = useState<{ side: Side; option: string } | null>(null);
-  const hasLongWord = [...leftOptions, ...rightOptions]
-    .flatMap((option) => option.split(' '))
-    .some((word) => word.length > MAX_BODY_WORD_LENGTH);
+  const hasLongWord = getMaxWordLength(...leftOptions, ...rightOptions) > MAX_BODY_WORD_LENGTH;
+  const columnFlexes = [leftOptions, rightOptions].map((options) =>
+    Math.max(getMaxWordLength(...options), MAX_BODY_WORD_LENGTH),
+  );
 
   const findPair = (side: Side, option: string): Pair | undefined =>
     value.find((pair) => pair[side] === option);
@@ -84,6 +86,7 @@ export function PairMatcher({
         onPress={() => selectOption(side, option)}
         style={[
           styles.option,
+          { flex: columnFlexes[side] },
           pair && !correctPairs && { backgroundColor: getTint(fill), borderColor: fills[fill] },
         ]}
       >
@@ -108,7 +111,7 @@ export function PairMatcher({
 }
 
 const styles = StyleSheet.create({
-  option: { flex: 1, minHeight: 64, justifyContent: 'center', paddingHorizontal: spacing.xxs },
+  option: { minHeight: 64, justifyContent: 'center', paddingHorizontal: spacing.xxs },
   pairNumber: {
     position: 'absolute',
     top: -spacing.xs,

@@ -35,7 +35,7 @@ export function QuestionPage({
           {instruction}
         </Text>
       </Column>
-      <Entrance style={{ gap: spacing.md }}>{children}</Entrance>
+      <Entrance style={{ flexGrow: 1, gap: spacing.md }}>{children}</Entrance>
     </HeroPage>
   );
 }

@@ -5,25 +5,24 @@ import type { GapQuestion, TargetLanguage } from '@/api/generated';
 import { Badge, Card, Column, type TextProps } from '@/design-system';
 import type { Answer, Question } from '@/domain/questions';
 import { checkTypedAnswer } from '@/domain/typedAnswers';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { GapSentence } from './GapSentence';
 import { EmphasizedText } from '../EmphasizedText';
 import { ClipPlayer } from '../speech/ClipPlayer';
 
-/** A longer prompt gets smaller type, so that its options stay in view. */
-function getPromptVariant(text: string): TextProps['variant'] {
-  if (text.length <= 40) return 'title';
-  return text.length <= 80 ? 'section' : 'cardTitle';
+/** A longer prompt or a short window gets smaller type, so that the options stay in view. */
+function usePromptVariant(text: string): TextProps['variant'] {
+  const isShortWindow = useIsShortWindow();
+  if (text.length <= 40) return isShortWindow ? 'section' : 'title';
+  return text.length <= 80 && !isShortWindow ? 'section' : 'cardTitle';
 }
 
-export function PromptText({ children }: { children: string }): ReactNode {
+function PromptText({ children }: { children: string }): ReactNode {
+  const variant = usePromptVariant(children);
   return (
-    <EmphasizedText
-      role="heading"
-      variant={getPromptVariant(children)}
-      emphasis={{ color: 'brand' }}
-    >
+    <EmphasizedText role="heading" variant={variant} emphasis={{ color: 'brand' }}>
       {children}
     </EmphasizedText>
   );
@@ -43,22 +42,24 @@ function getEnteredText(answer: Answer | null): string {
 
 function GapPrompt({ question, answer, isChecked }: PromptProps<GapQuestion>): ReactNode {
   const translation = useLocalization().findTranslation(question.translation);
+  const variant = usePromptVariant(question.text);
   const enteredText = getEnteredText(answer);
   const enteredAlternative = question.alternatives.find(
     (alternative) => checkTypedAnswer(enteredText, [alternative]) === 'correct',
   );
   return (
     <Column gap="xs" align="flex-start">
+      {/* The hint comes first, so that the sentence stays in view above the keyboard. */}
+      {question.hint !== null && <Badge icon={lightbulbIcon} fill="lemon" label={question.hint} />}
       <GapSentence
         text={question.text}
-        variant={getPromptVariant(question.text)}
+        variant={variant}
         value={isChecked ? (enteredAlternative ?? question.answer) : enteredText}
         valueColor={isChecked ? 'success' : 'brand'}
       />
       {translation !== undefined && (
         <EmphasizedText color="secondary">{translation}</EmphasizedText>
       )}
-      {question.hint !== null && <Badge icon={lightbulbIcon} fill="lemon" label={question.hint} />}
     </Column>
   );
 }

@@ -1,23 +1,22 @@
 import microphoneOffIcon from '@iconify-icons/fluent/mic-off-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { SpeakQuestion, TargetLanguage, WordScore } from '@/api/generated';
 import { savePracticedWords } from '@/database/practicedWords';
-import { Button, Card, Column, Halo, Row, spacing } from '@/design-system';
+import { Button, Card, FlexibleArtwork, Halo } from '@/design-system';
 import type { Answer } from '@/domain/questions';
 import { usePronunciationScorer } from '@/hooks/speech/usePronunciationScorer';
 import { useLocalMutation } from '@/hooks/useDatabase';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { type QuestionLayout, QuestionPage } from './QuestionPage';
-import { PromptText } from './QuestionPrompt';
 import { EmphasizedText } from '../EmphasizedText';
 import { Mascot } from '../Mascot';
+import { ListenButtons } from '../speech/ListenButtons';
 import { RecorderBar } from '../speech/RecorderBar';
 import { RecordingError } from '../speech/RecordingError';
-import { SpeakButton } from '../speech/SpeakButton';
 import { LiveWords, WordScores } from '../speech/WordScores';
 
 interface SpokenQuestionProps {
@@ -37,7 +36,7 @@ export function SpokenQuestion({
 }: SpokenQuestionProps): ReactNode {
   const { t } = useTranslation();
   const translation = useLocalization().findTranslation(question.translation);
-  const mascotSize = useWindowDimensions().height / 5;
+  const isShortWindow = useIsShortWindow();
   const wordScoresMutation = useLocalMutation((connection, wordScores: WordScore[]) =>
     savePracticedWords(connection, targetLang, wordScores),
   );
@@ -52,6 +51,7 @@ export function SpokenQuestion({
 
   const footer = (
     <>
+      <RecordingError error={error} onResend={resendRecording} />
       <Button
         variant="text"
         size="medium"
@@ -64,30 +64,23 @@ export function SpokenQuestion({
   );
   return (
     <QuestionPage layout={layout} instruction={t('speech.practiceTitle')} footer={footer}>
-      <Row gap="sm">
-        <Column flex={1} gap="xs">
-          <PromptText>{question.answer}</PromptText>
-          {translation !== undefined && (
-            <EmphasizedText color="secondary">{translation}</EmphasizedText>
+      <Card gap="sm">
+        {attempt ? <WordScores wordScores={attempt.wordScores} /> : <LiveWords words={words} />}
+        {translation !== undefined && (
+          <EmphasizedText color="secondary" align="center">
+            {translation}
+          </EmphasizedText>
+        )}
+        <ListenButtons {...phrase} />
+      </Card>
+      {!attempt && !isShortWindow && (
+        <FlexibleArtwork minHeight={64} maxHeight={240}>
+          {(diameter) => (
+            <Halo diameter={diameter} style={{ height: diameter }}>
+              <Mascot pose="listening" size={diameter * 0.8} />
+            </Halo>
           )}
-        </Column>
-        <SpeakButton source={phrase} variant="brand" size={56} />
-      </Row>
-      {attempt && (
-        <Card>
-          <WordScores wordScores={attempt.wordScores} />
-        </Card>
-      )}
-      {!attempt && recorder.status !== 'idle' && (
-        <Card>
-          <LiveWords words={words} />
-        </Card>
-      )}
-      <RecordingError error={error} onResend={resendRecording} />
-      {!attempt && (
-        <Halo diameter={mascotSize * 1.2} style={{ marginVertical: spacing.xl }}>
-          <Mascot pose="listening" size={mascotSize} />
-        </Halo>
+        </FlexibleArtwork>
       )}
     </QuestionPage>
   );

@@ -2,7 +2,7 @@ import pauseIcon from '@iconify-icons/fluent/pause-24-filled';
 import playIcon from '@iconify-icons/fluent/play-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, type Fill, IconButton, Row, Text } from '@/design-system';
 import { formatDuration } from '@/domain/audio';
@@ -14,6 +14,8 @@ import { useLocalization } from '@/hooks/useLocalization';
 import { Waveform } from './Waveform';
 
 const BAR_COUNT = 26;
+/** Aligns the waveforms of players that stand one above another. */
+const LABEL_WIDTH = 46;
 
 interface ClipPlayerProps extends ClipPlayerOptions {
   /** The speaker's name. */
@@ -32,6 +34,7 @@ export function ClipPlayer({
 }: ClipPlayerProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const { status, clips, progress, isSlow, togglePlayback, toggleSpeed } = useClipPlayer(options);
   const totalSeconds = getTotalSeconds(clips);
   // The square root keeps unstressed syllables visible.
@@ -52,7 +55,7 @@ export function ClipPlayer({
         onPress={togglePlayback}
       />
       {label !== undefined && (
-        <Text weight="semibold" numberOfLines={1} style={styles.label}>
+        <Text weight="semibold" numberOfLines={1} style={{ minWidth: LABEL_WIDTH * fontScale }}>
           {label}
         </Text>
       )}
@@ -78,6 +81,5 @@ export function ClipPlayer({
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 46 },
   duration: { flexShrink: 0, fontVariant: ['tabular-nums'] },
 });

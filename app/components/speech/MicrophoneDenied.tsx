@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button, Column, getTint, ListGroup, radii, Row, spacing, Text } from '@/design-system';
 import { useMicrophonePermission } from '@/hooks/speech/useMicrophonePermission';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { showErrorToast } from '@/i18n/errorMessages';
 import { useServices } from '@/services/context';
 
@@ -15,6 +16,7 @@ import { StateView } from '../states/StateView';
 
 function PermissionSteps(): ReactNode {
   const { t } = useTranslation();
+  const variant = useIsNarrowWindow() ? 'bodySmall' : 'body';
   return (
     <ListGroup>
       {[t('speech.denied.firstStep'), t('speech.denied.secondStep')].map((step, index) => (
@@ -24,7 +26,7 @@ function PermissionSteps(): ReactNode {
               {index + 1}
             </Text>
           </Column>
-          <EmphasizedText>{step}</EmphasizedText>
+          <EmphasizedText variant={variant}>{step}</EmphasizedText>
         </Row>
       ))}
     </ListGroup>

@@ -33,11 +33,7 @@ export function ScoreSummary({ attempt, isCompact }: ScoreSummaryProps): ReactNo
         size={isCompact ? 88 : 116}
         fill={tone}
       >
-        <CountUp
-          value={score}
-          variant={isCompact ? 'title' : 'hero'}
-          maxFontSizeMultiplier={MAX_RING_FONT_SCALE}
-        />
+        <CountUp value={score} variant={isCompact ? 'title' : 'hero'} />
         {!isCompact && (
           <Text variant="caption" color="secondary" maxFontSizeMultiplier={MAX_RING_FONT_SCALE}>
             {t('speech.scoreScale')}

@@ -21,9 +21,12 @@ import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 const MAX_LARGE_TEXT_LENGTH = 48;
 
-function useIsCompact(words: { word: string }[]): boolean {
-  const textLength = words.map(({ word }) => word).join(' ').length;
-  return useIsShortWindow() || textLength > MAX_LARGE_TEXT_LENGTH;
+/** The whole sentence has to stay in view, because the learner cannot scroll while recording. */
+function useSentenceVariant(words: { word: string }[]): TextProps['variant'] {
+  const isShortWindow = useIsShortWindow();
+  const isLongText = words.map(({ word }) => word).join(' ').length > MAX_LARGE_TEXT_LENGTH;
+  if (isShortWindow && isLongText) return 'cardTitle';
+  return isShortWindow || isLongText ? 'section' : 'title';
 }
 
 interface WordTextProps extends TextProps {
@@ -41,7 +44,7 @@ function WordText({ fill, ...props }: WordTextProps): ReactNode {
 
 /** A sentence whose words light up as they are spoken. */
 export function LiveWords({ words }: { words: PartialWord[] }): ReactNode {
-  const variant = useIsCompact(words) ? 'section' : 'title';
+  const variant = useSentenceVariant(words);
   return (
     <Row accessible wrap justify="center" style={styles.liveWords}>
       {words.map(({ word, isSpoken }, index) => (
@@ -99,7 +102,7 @@ interface WordScoresProps {
 }
 
 export function WordScores({ wordScores, onWordPress }: WordScoresProps): ReactNode {
-  const variant = useIsCompact(wordScores) ? 'cardTitle' : 'section';
+  const variant = useSentenceVariant(wordScores) === 'title' ? 'section' : 'cardTitle';
   return (
     <Row wrap justify="center" align="flex-start" testID="word-scores" style={styles.scoredWords}>
       {wordScores.map((wordScore, index) => (
