@@ -21,6 +21,11 @@ test('practice without cards', async ({ page, t, signIn, captureScreen }) => {
   await signIn({ targetLang: 'en', level: 'B1' });
   await page.getByRole('tab', { name: t('common.tabs.Practice') }).click();
   await captureScreen('practice-free');
+  await page
+    .getByText(t('practice.noCardsDue'))
+    .last()
+    .evaluate((row) => row.scrollIntoView());
+  await captureScreen('practice-free-end');
 
   await page.getByRole('button', { name: t('practice.quiz.title') }).click();
   await page.getByText(t('practice.quiz.empty.title')).waitFor();
@@ -45,18 +50,19 @@ test('quiz', async ({ page, t, signIn, captureScreen }) => {
   await exchangeRecords({ client, body: { cursor: 0, records: [...cards, hardWord] } });
   await page.getByRole('tab', { name: t('common.tabs.Practice') }).click();
   await page
-    .getByRole('button', { name: t('practice.cardsDue', { count: cards.length }) })
+    .getByRole('button', { name: t('flashcards.dueCount', { count: cards.length }) })
     .last()
     .waitFor();
   await captureScreen('practice-premium');
 
   await page.getByRole('button', { name: t('practice.quiz.title') }).click();
+  const recordButton = page.getByRole('button', { name: t('speech.holdToSpeak') });
+  await recordButton.waitFor();
   await captureScreen('practice-quiz-spoken');
-  await recordSpeech(
-    page.getByRole('button', { name: t('speech.holdToSpeak') }),
-    'es',
-    'el profesor',
-  );
+  await recordSpeech(recordButton, 'es', '');
+  await page.getByText(t('errors.no_speech_detected')).waitFor();
+  await captureScreen('practice-quiz-spoken-silence');
+  await recordSpeech(recordButton, 'es', 'el profesor');
   const nextButton = page.getByRole('button', { name: t('questions.next') });
   await nextButton.waitFor();
   await captureScreen('practice-quiz-spoken-feedback');

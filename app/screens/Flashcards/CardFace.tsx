@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { CardRecord } from '@/api/generated';
 import { EmphasizedText } from '@/components/EmphasizedText';
@@ -19,15 +19,17 @@ import {
 } from '@/design-system';
 import { stripEmphasis } from '@/domain/emphasis';
 import { bindPunctuation } from '@/domain/punctuation';
+import { getMaxWordLength } from '@/domain/wordLength';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { CardPicture } from './CardPicture';
 
-/** A card saved from the tutor holds a whole sentence. */
-function getWordVariant(word: string): TextProps['variant'] {
-  if (word.length <= 10) return 'hero';
-  if (word.length <= 15) return 'title';
-  return word.length <= 60 ? 'section' : 'cardTitle';
+/** `text` is a word, or a whole sentence on a card that was saved from the tutor or a drill. */
+function getWordVariant(text: string, fontScale: number): TextProps['variant'] {
+  const textLength = text.length * fontScale;
+  if (textLength <= 9) return 'hero';
+  if (textLength <= 13) return 'title';
+  return textLength <= 60 && getMaxWordLength(text) * fontScale <= 17 ? 'section' : 'cardTitle';
 }
 
 interface CardFaceProps {
@@ -40,6 +42,7 @@ interface CardFaceProps {
 export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText, findTranslation } = useLocalization();
+  const { fontScale } = useWindowDimensions();
   const { word, example, targetLang } = card;
   const translation = isRevealed ? localizeText(card.translation) : '';
   const exampleTranslation = isRevealed ? findTranslation(card.exampleTranslation) : undefined;
@@ -59,7 +62,7 @@ export function CardFace({ card, index, isRevealed, onReveal }: CardFaceProps): 
           <Row gap="sm">
             <Column flex={1} gap="xxs">
               <PartOfSpeechLabel entry={card} />
-              <Text role="heading" variant={getWordVariant(word)} weight="extrabold">
+              <Text role="heading" variant={getWordVariant(word, fontScale)} weight="extrabold">
                 {bindPunctuation(word)}
               </Text>
               {translation !== '' && (

@@ -1,14 +1,20 @@
-import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Mascot } from '@/components/Mascot';
 import { getPicture } from '@/components/pictures';
-import { Card, getDecorativeFill, Halo, Icon, spacing, Text } from '@/design-system';
+import {
+  Card,
+  Column,
+  FlexibleArtwork,
+  getDecorativeFill,
+  Halo,
+  Icon,
+  spacing,
+  Text,
+} from '@/design-system';
 
-/** The usual height of everything on the screen except the picture. */
-const CONTENT_HEIGHT = 590;
 const MASCOT_SIDES = {
   front: { pose: 'thinking', fill: 'brand' },
   back: { pose: 'speaking', fill: 'mint' },
@@ -24,21 +30,26 @@ interface CardPictureProps {
 /** The picture shows the answer, so the mascot replaces it until the card is revealed. */
 export function CardPicture({ picture, index, isRevealed }: CardPictureProps): ReactNode {
   const { t } = useTranslation();
-  const size = clamp(useWindowDimensions().height - CONTENT_HEIGHT, 80, 170);
   const isPictureVisible = isRevealed && picture !== null;
   const mascot = MASCOT_SIDES[isRevealed ? 'back' : 'front'];
 
   return (
     <Card fill={isPictureVisible ? getDecorativeFill(index) : mascot.fill} style={styles.card}>
-      <Halo diameter={size * 2.3} style={styles.halo}>
-        <Halo diameter={size * 1.45}>
-          {isPictureVisible ? (
-            <Icon icon={getPicture(picture)} size={size} />
-          ) : (
-            <Mascot pose={mascot.pose} size={size * 1.2} />
+      <Column justify="center" style={styles.artwork}>
+        <FlexibleArtwork minHeight={56} maxHeight={220}>
+          {(size) => (
+            <Halo diameter={size * 1.9} style={{ height: size }}>
+              <Halo diameter={size * 1.2}>
+                {isPictureVisible ? (
+                  <Icon icon={getPicture(picture)} size={size * 0.82} />
+                ) : (
+                  <Mascot pose={mascot.pose} size={size} />
+                )}
+              </Halo>
+            </Halo>
           )}
-        </Halo>
-      </Halo>
+        </FlexibleArtwork>
+      </Column>
       {isRevealed && index === 0 && (
         <Text aria-hidden variant="caption" color="secondary" align="center">
           {t('flashcards.swipeHint')}
@@ -50,5 +61,5 @@ export function CardPicture({ picture, index, isRevealed }: CardPictureProps): R
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, padding: spacing.sm, borderRadius: 0 },
-  halo: { flexGrow: 1 },
+  artwork: { flexGrow: 1 },
 });

@@ -51,7 +51,9 @@ export function PracticeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { targetLang } = useActiveEnrollment();
-  const dueCardCount = useDeckSummary().data?.dueCount;
+  const deck = useDeckSummary().data;
+  const formatDueCount = (count: number): string =>
+    count > 0 ? t('flashcards.dueCount', { count }) : t('practice.noCardsDue');
 
   return (
     <Page
@@ -63,12 +65,8 @@ export function PracticeScreen(): ReactNode {
         <ListGroup>
           <ListRow
             leading={<IconTile icon={layerIcon} fill="violet" />}
-            title={t('common.offline.flashcards')}
-            subtitle={
-              dueCardCount
-                ? t('practice.cardsDue', { count: dueCardCount })
-                : t('practice.noCardsDue')
-            }
+            title={t('flashcards.title')}
+            subtitle={deck && formatDueCount(deck.dueCount)}
             onPress={() => navigation.navigate('Flashcards')}
           />
         </ListGroup>

@@ -7,7 +7,16 @@ import { StyleSheet } from 'react-native';
 
 import type { Listening } from '@/api/generated';
 import { StepPage } from '@/components/StepPage';
-import { Button, Card, getDecorativeFill, IconTile, Row, Text, useTheme } from '@/design-system';
+import {
+  Button,
+  Card,
+  getDecorativeFill,
+  IconTile,
+  Row,
+  spacing,
+  Text,
+  useTheme,
+} from '@/design-system';
 
 import { DialoguePlayer } from './DialoguePlayer';
 import type { StepProps } from './stepProps';
@@ -40,7 +49,7 @@ export function RecordingPage({
         targetLang={lesson.targetLang}
         onLineChange={setLineIndex}
       />
-      <Row gap="sm" align="stretch">
+      <Row wrap gap="sm" align="stretch">
         {Object.entries(payload.speakers).map(([speaker, voice], index) => (
           <Card
             key={speaker}
@@ -48,7 +57,7 @@ export function RecordingPage({
             style={[styles.speaker, speaker === activeSpeaker && { borderColor: colors.progress }]}
           >
             <IconTile icon={VOICE_PICTURES[voice]} fill={getDecorativeFill(index)} size={72} />
-            <Text weight="bold" align="center">
+            <Text variant="bodySmall" weight="bold" align="center">
               {speaker}
             </Text>
           </Card>
@@ -66,5 +75,13 @@ export function RecordingPage({
 }
 
 const styles = StyleSheet.create({
-  speaker: { flex: 1, alignItems: 'center', borderWidth: 2, borderColor: 'transparent' },
+  // Two speakers share a row unless a name needs more than half of it.
+  speaker: {
+    flexGrow: 1,
+    minWidth: '47%',
+    alignItems: 'center',
+    paddingHorizontal: spacing.xxs,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
 });

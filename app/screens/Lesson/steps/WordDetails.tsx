@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { TargetLanguage, VocabularyEntry } from '@/api/generated';
 import { getPicture } from '@/components/pictures';
@@ -9,12 +9,14 @@ import { PartOfSpeechLabel } from '@/components/vocabulary/PartOfSpeechLabel';
 import { Card, Column, Divider, type Fill, IconTile, Row, Text } from '@/design-system';
 import { stripOuterPunctuation } from '@/domain/pronunciation';
 import { getHeadword } from '@/domain/taughtWords';
+import { getMaxWordLength } from '@/domain/wordLength';
 import { useLocalization } from '@/hooks/useLocalization';
 
 import { ExampleRow } from './ExampleRow';
 
 const TILE_SIZE = 56;
 const MAX_TITLE_LENGTH = 22;
+const MAX_WORD_LENGTH_BESIDE_TILE = 18;
 
 /** The word's picture, or its initial when no picture depicts it. */
 function WordTile({ entry, fill }: { entry: VocabularyEntry; fill: Fill }): ReactNode {
@@ -38,10 +40,14 @@ interface WordDetailsProps {
 export function WordDetails({ entry, targetLang, fill }: WordDetailsProps): ReactNode {
   const { t } = useTranslation();
   const { localizeText } = useLocalization();
+  const { fontScale } = useWindowDimensions();
+  const translation = localizeText(entry.translation);
+  const hasTile =
+    getMaxWordLength(entry.word, translation) * fontScale <= MAX_WORD_LENGTH_BESIDE_TILE;
   return (
     <Column gap="sm">
       <Row gap="sm">
-        <WordTile entry={entry} fill={fill} />
+        {hasTile && <WordTile entry={entry} fill={fill} />}
         <Row flex={1}>
           <Column flex={1}>
             <PartOfSpeechLabel entry={entry} />
@@ -52,7 +58,7 @@ export function WordDetails({ entry, targetLang, fill }: WordDetailsProps): Reac
               {entry.word}
             </Text>
             <Text weight="medium" color="brand">
-              {localizeText(entry.translation)}
+              {translation}
             </Text>
           </Column>
           <SpeakButton
