@@ -1,4 +1,8 @@
-import { range } from 'es-toolkit';
+import { maxBy, range } from 'es-toolkit';
+
+import { stripEmphasis } from '@/domain/emphasis';
+import { getVocabulary } from '@/domain/lessons';
+import { loadLessons } from '@testing/lessons';
 
 import { FIRST_PHRASE, openDrill, prioritizeFirstPhrase } from '../support/drill';
 import { expect, test } from '../support/fixtures';
@@ -20,6 +24,8 @@ test('speaking drill', async ({ page, context, signIn, t, captureScreen }) => {
   await holdRecordButton(recordButton, durationMs, () => captureScreen('drill-3-recording'));
   await expect(page.getByText(t('speech.notPassed'))).toBeVisible();
   await captureScreen('drill-4-weak-words');
+  await page.getByText(t('speech.learnerVoice'), { exact: true }).scrollIntoViewIfNeeded();
+  await captureScreen('drill-4-weak-words-end');
 
   await page.getByRole('button', { name: /^mesa/ }).click();
   await expect(page.getByText('/ˈmesa/')).toBeVisible();
@@ -44,6 +50,22 @@ test('speaking drill', async ({ page, context, signIn, t, captureScreen }) => {
   await getButton(t('drill.summary.restart')).click();
   await expect(page.getByRole('heading', { name: t('common.offline.title') })).toBeVisible();
   await captureScreen('drill-8-offline');
+});
+
+test('skipped drill with a long phrase', async ({ page, signIn, t, captureScreen }) => {
+  const examples = loadLessons('de')
+    .flatMap(getVocabulary)
+    .map(({ example }) => ({ ...example, text: stripEmphasis(example.text), glossary: {} }));
+  const json = [maxBy(examples, ({ text }) => text.length)];
+  await page.route(/\/drills/, (route) => route.fulfill({ json }));
+  await signIn({ targetLang: 'de', level: 'C2' });
+  await openDrill(page, t);
+  await page.getByText(t('drill.instruction')).waitFor();
+  await captureScreen('drill-long-phrase');
+
+  await page.getByRole('button', { name: t('drill.skip'), exact: true }).click();
+  await page.getByText(t('drill.skipped.title')).waitFor();
+  await captureScreen('drill-skipped');
 });
 
 test.describe('without microphone permission', () => {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { zip } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import type { LessonRead } from '@/api/generated';
@@ -12,7 +13,7 @@ export async function pressButton(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name, exact: true }).click();
 }
 
-/** Enters the right answer. A spoken question is answered by its tap alternative. */
+/** A spoken question is answered by its tap alternative. */
 async function enterAnswer(page: Page, t: TFunction, question: Question): Promise<void> {
   if (question.type === 'speak') {
     const declineButton = page.getByRole('button', { name: t('questions.cannotSpeak') });
@@ -34,8 +35,22 @@ async function enterAnswer(page: Page, t: TFunction, question: Question): Promis
   }
 }
 
-/** Answers `questions` correctly and stops at the last one's feedback. */
-async function answerQuestions(
+/** Returns a copy of `question` whose answer is a wrong one. */
+export function createWrongAnswer(question: Question): Question {
+  if (question.type === 'match') {
+    const leftOptions = question.pairs.map(([left]) => left);
+    const rightOptions = question.pairs.map(([, right]) => right);
+    return { ...question, pairs: zip(leftOptions, rightOptions.toReversed()) };
+  }
+  const distractor = 'distractors' in question ? question.distractors[0] : undefined;
+  return {
+    ...question,
+    answer: distractor ?? listWordTiles(question.answer).toReversed().join(' '),
+  };
+}
+
+/** Enters the `answer` of each question and stops at the last one's feedback. */
+export async function answerQuestions(
   page: Page,
   t: TFunction,
   questions: Question[],
