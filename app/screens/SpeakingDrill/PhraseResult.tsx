@@ -18,12 +18,14 @@ interface PhraseResultProps {
   attempt: SpeechAttemptRead;
 }
 
+/** Shows the scores, and plays the model phrase and then the learner's recording for comparison. */
 export function PhraseResult({ phrase, attempt }: PhraseResultProps): ReactNode {
   const { t } = useTranslation();
   const isShortWindow = useIsShortWindow();
   // The word outlasts `isHelpOpen`, so that the sheet keeps its content while it slides out.
   const [selectedWord, setSelectedWord] = useState<WordScore>();
   const [isHelpOpen, setIsHelpOpen] = useState(false);
+  const [hasModelClipEnded, setHasModelClipEnded] = useState(false);
 
   function openWordHelp(index: number): void {
     setSelectedWord(attempt.wordScores[index]);
@@ -42,9 +44,19 @@ export function PhraseResult({ phrase, attempt }: PhraseResultProps): ReactNode 
         <WeakestWordTip wordScores={attempt.wordScores} />
       </Card>
       <Card gap="xs" style={styles.clips}>
-        <ClipPlayer source={{ text: phrase.text }} label={t('speech.modelVoice')} />
+        <ClipPlayer
+          autoPlay
+          source={{ text: phrase.text }}
+          label={t('speech.modelVoice')}
+          onEnd={() => setHasModelClipEnded(true)}
+        />
         <Divider />
-        <ClipPlayer source={attempt} label={t('speech.learnerVoice')} fill="violet" />
+        <ClipPlayer
+          autoPlay={hasModelClipEnded}
+          source={attempt}
+          label={t('speech.learnerVoice')}
+          fill="violet"
+        />
       </Card>
       {selectedWord && (
         <WordHelpSheet

@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { noop } from 'es-toolkit';
 
 import { listRecords } from '@/database/records';
-import { apiMock, getRequestBodies } from '@testing/apiMock';
+import { API_URL, apiMock, getRequestBodies } from '@testing/apiMock';
 import { pressButton } from '@testing/interactions';
 import { renderScreen } from '@testing/renderScreen';
 import {
@@ -76,6 +76,21 @@ it('highlights the words that were spoken so far', async () => {
   await emitSpeechMessage({ type: 'partialScore', words });
 
   expect(screen.getByTestId('spoken-word')).toHaveTextContent('Una');
+});
+
+it('replays the model phrase and then the recording after a score', async () => {
+  let resolveClipRequest: (response: [number, object]) => void = noop;
+  apiMock
+    .onPost('/speech/clips')
+    .reply(() => new Promise((resolve) => (resolveClipRequest = resolve)));
+  const { services } = await renderDrill(90);
+
+  await act(async () => resolveClipRequest([200, { audioUrl: '/media/clip.mp3' }]));
+
+  await waitFor(() => {
+    const uris = jest.mocked(services.audioPlayer.playSound).mock.calls.map(([uri]) => uri);
+    expect(uris).toEqual([`${API_URL}/media/clip.mp3`, `${API_URL}/media/attempt.mp3`]);
+  });
 });
 
 it('shows a tip for the weakest word', async () => {
