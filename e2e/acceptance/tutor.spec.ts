@@ -1,3 +1,4 @@
+import { getApiUrl } from '../support/api';
 import { expect, test } from '../support/fixtures';
 import { pressButton } from '../support/lessons';
 import { recordSpeech } from '../support/microphone';
@@ -26,7 +27,8 @@ test('acceptance check 3: the eleventh message of a free user waits for the next
   await openTutor(page, t);
   await sendMessage(page, t, 'Vivo en Madrid.');
 
-  await expect(getMessageInput(page, t)).not.toBeEditable();
+  await expect(page.getByText(/More messages in/)).toBeVisible();
+  await expect(getMessageInput(page, t)).toBeHidden();
   await pressButton(page, 'Get unlimited messages');
   await expect(page.getByRole('button', { name: 'Start my 7-day free trial' })).toBeVisible();
 
@@ -38,6 +40,32 @@ test('acceptance check 3: the eleventh message of a free user waits for the next
   await sendMessage(page, t, 'Buenos días.');
 
   await expect(page.getByText('9 of 10 left today')).toBeVisible();
+});
+
+test('a message is stored and counted once when the API stops before it responds', async ({
+  page,
+  signIn,
+  t,
+}) => {
+  await signIn();
+  await openTutor(page, t);
+  await expect(page.getByText('10 of 10 left today')).toBeVisible();
+  await expect(getMessageInput(page, t)).toBeVisible();
+  await page.route(`${getApiUrl()}/tutor/**`, async (route) => {
+    await route.fetch();
+    await route.abort('connectionreset');
+  });
+  const failedRefresh = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/threads/current'),
+  );
+  await sendMessage(page, t, 'Tengo 47 años.');
+  await failedRefresh;
+  await page.unrouteAll({ behavior: 'wait' });
+
+  await pressButton(page, 'Try again');
+
+  await expect(page.getByText('9 of 10 left today')).toBeVisible();
+  await expect(page.getByTestId('message-list').getByText('Tengo 47 años.')).toHaveCount(1);
 });
 
 test('a long thread opens at its newest message and pages back', async ({ page, signIn, t }) => {

@@ -38,7 +38,12 @@ export function LearnerBubble({ text, correction }: LearnerBubbleProps): ReactNo
   );
 }
 
-export function TutorBubble({ message }: { message: ChatMessageRead }): ReactNode {
+interface TutorBubbleProps {
+  message: ChatMessageRead;
+  onTranslationToggle?: () => void;
+}
+
+export function TutorBubble({ message, onTranslationToggle }: TutorBubbleProps): ReactNode {
   const { t } = useTranslation();
   const { id, text, translation, note, audioUrl, slowAudioUrl } = message;
   const [isTranslated, setIsTranslated] = useRecyclingState(false, [id]);
@@ -46,6 +51,11 @@ export function TutorBubble({ message }: { message: ChatMessageRead }): ReactNod
   const slowButton = slowAudioUrl && (
     <SpeakButton key={id} source={{ audioUrl: slowAudioUrl, speed: 'slow' }} />
   );
+
+  function toggleTranslation(): void {
+    setIsTranslated(!isTranslated);
+    onTranslationToggle?.();
+  }
 
   return (
     <Row gap="xxs">
@@ -77,7 +87,7 @@ export function TutorBubble({ message }: { message: ChatMessageRead }): ReactNod
           icon={translateIcon}
           label={t('tutor.translate')}
           aria-expanded={isTranslated}
-          onPress={() => setIsTranslated(!isTranslated)}
+          onPress={toggleTranslation}
         />
       )}
     </Row>

@@ -1,5 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChatMessageRead, Correction } from '@/api/generated';
@@ -7,6 +15,7 @@ import { spacing } from '@/design-system';
 
 import { LearnerBubble, TutorBubble } from './Bubbles';
 import { CorrectionCard } from './CorrectionCard';
+import { findReply } from './messages';
 import { TypingIndicator } from './TypingIndicator';
 import type { Conversation } from './useConversation';
 
@@ -30,10 +39,17 @@ function createMessageItems(messages: ChatMessageRead[]): ListItem[] {
   });
 }
 
-function renderItem({ item }: { item: ListItem }): ReactElement {
+interface MessageRowProps {
+  item: ListItem;
+  onTranslationToggle?: () => void;
+}
+
+function MessageRow({ item, onTranslationToggle }: MessageRowProps): ReactNode {
   return (
     <View style={styles.item}>
-      {item.type === 'tutor' && <TutorBubble message={item.message} />}
+      {item.type === 'tutor' && (
+        <TutorBubble message={item.message} onTranslationToggle={onTranslationToggle} />
+      )}
       {item.type === 'learner' && <LearnerBubble text={item.text} correction={item.correction} />}
       {item.type === 'learner' && item.correction && (
         <CorrectionCard correction={item.correction} style={styles.correction} />
@@ -64,23 +80,38 @@ export function MessageList({
   const [height, setHeight] = useState(0);
 
   const messageItems = useMemo(() => createMessageItems(messages), [messages]);
-  const items = [...messageItems];
   // A retried message is already in the thread when only its response was lost.
-  if (pendingDraft && !messages.some(({ id }) => id === pendingDraft.id)) {
-    items.push({ id: pendingDraft.id, type: 'learner', text: pendingDraft.text, correction: null });
-  }
-  const newestId = items.at(-1)?.id;
-  // startRenderingFromBottom ignores the height of a ListFooterComponent.
-  items.push({
-    id: 'footer',
-    type: 'footer',
-    content: pendingDraft ? <TypingIndicator /> : footer,
-  });
+  const pendingExchange = pendingDraft && (
+    <>
+      {!findReply(messages, pendingDraft) && (
+        <LearnerBubble text={pendingDraft.text} correction={null} />
+      )}
+      <TypingIndicator />
+    </>
+  );
+  // The footer is an item because startRenderingFromBottom ignores a ListFooterComponent. It holds
+  // the pending message because FlashList throws when it loses an item that it is scrolling to.
+  const items: ListItem[] = [
+    ...messageItems,
+    { id: 'footer', type: 'footer', content: pendingExchange ?? footer },
+  ];
+  const newestId = pendingDraft?.id ?? messages.at(-1)?.id;
+
+  const scrollToEnd = useCallback(() => listRef.current?.scrollToEnd({ animated: false }), []);
+  const renderItem = useCallback(
+    ({ item }: { item: ListItem }) => (
+      <MessageRow
+        item={item}
+        onTranslationToggle={item.id === newestId ? scrollToEnd : undefined}
+      />
+    ),
+    [newestId, scrollToEnd],
+  );
 
   // The height changes with the keyboard and the input, which would hide the newest message.
   useEffect(() => {
-    if (isLoaded) listRef.current?.scrollToEnd({ animated: false });
-  }, [isLoaded, newestId, height]);
+    if (isLoaded) scrollToEnd();
+  }, [isLoaded, newestId, height, scrollToEnd]);
 
   return (
     <View style={styles.list} onLayout={(event) => setHeight(event.nativeEvent.layout.height)}>

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, {
+  ReduceMotion,
   useSharedValue,
   withDelay,
   withRepeat,
@@ -18,8 +19,11 @@ function Dot({ index }: { index: number }): ReactNode {
   const { colors } = useTheme();
   const opacity = useSharedValue(0.3);
   useEffect(() => {
-    const animation = withRepeat(withTiming(1, { duration: FADE_DURATION_MS }), -1, true);
-    opacity.set(withDelay((index * FADE_DURATION_MS) / DOT_COUNT, animation));
+    // A fade is not motion, and it is the only sign that the app is still waiting.
+    const reduceMotion = ReduceMotion.Never;
+    const fade = withTiming(1, { duration: FADE_DURATION_MS, reduceMotion });
+    const loop = withRepeat(fade, -1, true, undefined, reduceMotion);
+    opacity.set(withDelay((index * FADE_DURATION_MS) / DOT_COUNT, loop, reduceMotion));
   }, [index, opacity]);
   return <Animated.View style={[styles.dot, { opacity, backgroundColor: colors.secondary }]} />;
 }

@@ -1,8 +1,19 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 
-import { type ChatMessageRead, listTutorMessages } from '@/api/generated';
+import {
+  type ChatMessageRead,
+  createTutorMessage,
+  listTutorMessages,
+  type TutorReplyRead,
+} from '@/api/generated';
 
 import type { Draft } from './draft';
+
+interface Exchange {
+  reply: TutorReplyRead;
+  /** The end of the thread, including `reply`. */
+  messages: ChatMessageRead[];
+}
 
 /** Returns one page in ascending position: the newest, or the one that precedes `before`. */
 export async function fetchMessages(threadId: string, before?: number): Promise<ChatMessageRead[]> {
@@ -24,7 +35,7 @@ export function mergeMessages(
 }
 
 /** The API stores both messages of an exchange and returns only `reply`. */
-export function createLearnerMessage({ id, text }: Draft, reply: ChatMessageRead): ChatMessageRead {
+function createLearnerMessage({ id, text }: Draft, reply: ChatMessageRead): ChatMessageRead {
   return {
     id,
     text: text.trim(),
@@ -39,4 +50,21 @@ export function createLearnerMessage({ id, text }: Draft, reply: ChatMessageRead
     audioUrl: null,
     slowAudioUrl: null,
   };
+}
+
+/** Sends `draft`. `knownPosition` is the position of the newest message that the caller has. */
+export async function createExchange(
+  threadId: string,
+  draft: Draft,
+  knownPosition: number,
+): Promise<Exchange> {
+  const { data: reply } = await createTutorMessage({ body: { ...draft, threadId } });
+  const learnerMessage = createLearnerMessage(draft, reply);
+  // A gap holds the messages of another device, or an exchange whose response was lost.
+  const hasGap = learnerMessage.position > knownPosition + 1;
+  return { reply, messages: hasGap ? await fetchMessages(threadId) : [learnerMessage, reply] };
+}
+
+export function findReply(messages: ChatMessageRead[], draft: Draft): ChatMessageRead | undefined {
+  return messages.find((_, index) => messages[index - 1]?.id === draft.id);
 }

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { type ChatMessageRead, createTutorMessage, type TutorReplyRead } from '@/api/generated';
+import type { ChatMessageRead, TutorReplyRead } from '@/api/generated';
 import { usePlayback } from '@/hooks/speech/usePlayback';
 
 import { type Draft, type DraftState, EMPTY_DRAFT } from './draft';
-import { createLearnerMessage, mergeMessages } from './messages';
+import { createExchange, mergeMessages } from './messages';
 
 interface ConversationOptions extends DraftState {
   threadId: string;
@@ -50,10 +50,10 @@ export function useConversation(options: ConversationOptions): Conversation {
   }
 
   const exchange = useMutation({
-    mutationFn: async (sentDraft: Draft) =>
-      (await createTutorMessage({ body: { ...sentDraft, threadId } })).data,
-    onSuccess(reply, sentDraft) {
-      addMessages([createLearnerMessage(sentDraft, reply), reply]);
+    mutationFn: (sentDraft: Draft) =>
+      createExchange(threadId, sentDraft, messages.at(-1)?.position ?? 0),
+    onSuccess({ reply, messages: newMessages }) {
+      addMessages(newMessages);
       setDraft(EMPTY_DRAFT);
       onReply(reply);
     },
@@ -72,7 +72,7 @@ export function useConversation(options: ConversationOptions): Conversation {
     sendDraft(sentDraft) {
       // The text stays in the draft until the reply arrives, so that a failure loses nothing.
       setDraft(sentDraft);
-      exchange.mutate(sentDraft, { onSuccess: speakMessage });
+      exchange.mutate(sentDraft, { onSuccess: ({ reply }) => speakMessage(reply) });
     },
   };
 }

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TutorUsageRead } from '@/api/generated';
-import { InputBar, MessageInput } from '@/components/chat/InputBar';
+import { InputBar } from '@/components/chat/InputBar';
 import { Mascot } from '@/components/Mascot';
 import { Button, Card, Column, Halo, IconButton, spacing, Text } from '@/design-system';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
@@ -52,13 +52,15 @@ export function LockedInput({ usage }: { usage: TutorUsageRead }): ReactNode {
   );
   const hours = Math.floor(totalMinutes / minutesInHour);
   const minutes = totalMinutes % minutesInHour;
-  const placeholder =
+  const resetLabel =
     hours > 0
       ? t('tutor.limit.resetInHours', { hours, minutes })
       : t('tutor.limit.resetInMinutes', { minutes });
   return (
     <InputBar>
-      <MessageInput readOnly placeholder={placeholder} />
+      <Text color="secondary" style={styles.resetLabel}>
+        {resetLabel}
+      </Text>
       <IconButton
         size={48}
         icon={lockIcon}
@@ -74,4 +76,5 @@ const styles = StyleSheet.create({
   artwork: { height: 150, padding: 0, borderRadius: 0 },
   text: { padding: spacing.md },
   button: { marginTop: spacing.xs },
+  resetLabel: { flex: 1, paddingVertical: spacing.xxs },
 });

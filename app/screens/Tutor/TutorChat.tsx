@@ -9,19 +9,15 @@ import { createDraft, type DraftState } from '@/components/chat/draft';
 import { MessageList } from '@/components/chat/MessageList';
 import { fetchMessages } from '@/components/chat/messages';
 import { Suggestions } from '@/components/chat/Suggestions';
-import { useConversation } from '@/components/chat/useConversation';
 import { SectionFallback } from '@/components/states/SectionFallback';
-import { recordActivity } from '@/database/activities';
 import { Badge } from '@/design-system';
 import { useLiveTranscript } from '@/hooks/speech/useLiveTranscript';
-import { useActiveEnrollment } from '@/hooks/useAccount';
-import { useLocalMutation } from '@/hooks/useDatabase';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { DailyLimitCard, LockedInput } from './DailyLimit';
 import { QuickActions } from './QuickActions';
 import { ThreadIntro } from './ThreadIntro';
-import { refreshTutorUsage, storeTutorUsage } from './useTutorUsage';
+import { useTutorConversation } from './useTutorConversation';
 
 interface TutorChatProps extends DraftState {
   thread: ChatThreadRead;
@@ -33,22 +29,8 @@ interface TutorChatProps extends DraftState {
 
 export function TutorChat({ thread, usage, refreshThread, ...options }: TutorChatProps): ReactNode {
   const { t } = useTranslation();
-  const { targetLang } = useActiveEnrollment();
   const isOnline = useIsOnline();
-  const { mutate: recordExchange } = useLocalMutation((connection, id: string) =>
-    recordActivity(connection, { id, type: 'tutorExchange', targetLang }),
-  );
-  const conversation = useConversation({
-    ...options,
-    threadId: thread.id,
-    onReply(reply) {
-      recordExchange(reply.id);
-      storeTutorUsage(reply.usage);
-      refreshThread();
-    },
-    // Another device may have used the remaining messages.
-    onError: refreshTutorUsage,
-  });
+  const conversation = useTutorConversation({ ...options, threadId: thread.id, refreshThread });
   const { messages } = conversation;
   const transcription = useLiveTranscript({
     expectedPhrases: messages.at(-1)?.suggestions.map(({ text }) => text),
@@ -87,14 +69,15 @@ export function TutorChat({ thread, usage, refreshThread, ...options }: TutorCha
         }
         onStartReached={loadOlderPage}
       />
-      {isOnline ? (
+      {isOnline && transcription.recorder.status === 'idle' && (
         <QuickActions
           thread={thread}
           conversation={conversation}
           isLimitReached={isLimitReached}
           refreshThread={refreshThread}
         />
-      ) : (
+      )}
+      {!isOnline && !conversation.sendError && (
         <Badge
           tone="warning"
           icon={wifiOffIcon}

@@ -6,6 +6,19 @@ import type { TutorUsageRead } from '@/api/generated';
 import { MascotAvatar } from '@/components/Mascot';
 import { Badge, Column, Row, Text } from '@/design-system';
 import { useActiveEnrollment } from '@/hooks/useAccount';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
+
+function UsageBadge({ usage }: { usage: TutorUsageRead }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Badge
+      icon={useIsNarrowWindow() ? undefined : chatIcon}
+      tone={usage.remainingCount === 0 ? 'warning' : 'brand'}
+      label={t('tutor.remaining', { remaining: usage.remainingCount, limit: usage.dailyLimit })}
+      style={{ flexShrink: 1 }}
+    />
+  );
+}
 
 export function TutorHeader({ usage }: { usage: TutorUsageRead | undefined }): ReactNode {
   const { t } = useTranslation();
@@ -14,22 +27,17 @@ export function TutorHeader({ usage }: { usage: TutorUsageRead | undefined }): R
   return (
     <Row gap="sm">
       <MascotAvatar size={48} />
-      <Column style={{ flexGrow: 1 }}>
-        <Text role="heading" variant="section" weight="extrabold">
-          Myna
-        </Text>
+      <Column flex={1}>
+        <Row gap="xs" justify="space-between">
+          <Text role="heading" variant="section" weight="extrabold" style={{ flexShrink: 0 }}>
+            Myna
+          </Text>
+          {usage && <UsageBadge usage={usage} />}
+        </Row>
         <Text variant="bodySmall" color="secondary">
           {language} · {level}
         </Text>
       </Column>
-      {usage && (
-        <Badge
-          icon={chatIcon}
-          tone={usage.remainingCount === 0 ? 'warning' : 'brand'}
-          label={t('tutor.remaining', { remaining: usage.remainingCount, limit: usage.dailyLimit })}
-          style={{ flexShrink: 1 }}
-        />
-      )}
     </Row>
   );
 }

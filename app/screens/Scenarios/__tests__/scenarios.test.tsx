@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 
 import type { ScenarioRead } from '@/api/generated';
 import { listRecords } from '@/database/records';
@@ -101,6 +102,17 @@ describe('role-play', () => {
     await completeTranscription(services, 'La cuenta.');
 
     expect(await screen.findByDisplayValue('La cuenta.')).toBeOnTheScreen();
+  });
+
+  it('shows an exchange whose response was lost together with the next reply', async () => {
+    await startCafe();
+    await screen.findByLabelText('Your message');
+    mockMessages(range(5).map((position) => buildMessage({ position, text: `Turn ${position}` })));
+    mockReply({ position: 4 });
+
+    await sendMessage('Un té.');
+
+    expect(await screen.findByText('Turn 2')).toBeOnTheScreen();
   });
 
   it('shows the hints of the first open goal', async () => {

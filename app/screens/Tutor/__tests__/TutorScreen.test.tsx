@@ -131,6 +131,50 @@ describe('conversation', () => {
   });
 });
 
+describe('an exchange that is stored but whose response is lost', () => {
+  beforeEach(() => {
+    apiMock.onPost('/tutor/messages').reply(({ data }) => {
+      const { id, text } = JSON.parse(data);
+      mockMessages([
+        OPENING,
+        buildMessage({ position: 1, role: 'user', id, text }),
+        buildMessage({ position: 2, text: REPLY_TEXT }),
+      ]);
+      return [502];
+    });
+  });
+
+  it('appears in the thread without a second request', async () => {
+    await renderScreen(TutorScreen);
+
+    await sendMessage('En Lima');
+
+    expect(await screen.findByText(REPLY_TEXT)).toBeOnTheScreen();
+    expect(getRequestBodies('/tutor/messages')).toHaveLength(1);
+  });
+
+  it('leaves nothing to send again', async () => {
+    await renderScreen(TutorScreen);
+
+    await sendMessage('En Lima');
+
+    await screen.findByText(REPLY_TEXT);
+    await waitFor(() => expect(screen.queryByText('Not sent')).toBeNull());
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue('');
+  });
+
+  it('is recorded as an activity', async () => {
+    const { database } = await renderScreen(TutorScreen);
+
+    await sendMessage('En Lima');
+
+    await waitFor(async () => {
+      const activities = await database.read((connection) => listRecords(connection, 'activity'));
+      expect(activities).toMatchObject([{ id: 'message-2', type: 'tutorExchange' }]);
+    });
+  });
+});
+
 describe('quick actions', () => {
   it('adds the opening of a selected topic', async () => {
     const topicOpening = buildMessage({ position: 1, text: '¿Qué comes?' });
@@ -219,10 +263,8 @@ describe('daily limit', () => {
 
     await sendMessage('En Lima');
 
-    expect(await screen.findByPlaceholderText('More messages in 3 h 20 min')).toHaveProp(
-      'readOnly',
-      true,
-    );
+    await screen.findByText('More messages in 3 h 20 min');
+    expect(screen.queryByLabelText('Your message')).toBeNull();
   });
 
   it('unlocks at once after a purchase', async () => {
@@ -234,7 +276,7 @@ describe('daily limit', () => {
       useAccountStore.setState({ entitlement: buildEntitlement({ tier: 'trial' }) }),
     );
 
-    expect(screen.getByLabelText('Your message')).not.toHaveProp('readOnly');
+    expect(screen.getByLabelText('Your message')).toBeOnTheScreen();
   });
 
   it('unlocks at resetsAt', async () => {
@@ -244,6 +286,6 @@ describe('daily limit', () => {
 
     apiMock.onGet('/tutor/usage').reply(200, buildUsage(10));
 
-    await waitFor(() => expect(screen.getByLabelText('Your message')).not.toHaveProp('readOnly'));
+    expect(await screen.findByLabelText('Your message')).toBeOnTheScreen();
   });
 });
