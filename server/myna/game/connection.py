@@ -41,6 +41,7 @@ class GameConnection:
         self._listener = listener
         self._game = game
         self._result: GameRunResult | None = None
+        self._last_frame_at_ms = get_current_time_ms()
 
     async def serve_player(self) -> None:
         try:
@@ -68,9 +69,7 @@ class GameConnection:
         while True:
             if (now_ms := get_current_time_ms()) >= heartbeat_at_ms:
                 heartbeat_at_ms = now_ms + HEARTBEAT_INTERVAL_MS
-                # Outside a lobby, opponents read this heartbeat when they record their own.
-                is_in_lobby = self._game.is_lobby_open(now_ms)
-                await self._change_game(Game.record_presence, should_publish=is_in_lobby)
+                await self._record_heartbeat(now_ms)
             state = await self._create_state()
             await send_message(self._websocket, state)
             timeout_ms = max(1, heartbeat_at_ms - get_current_time_ms())
@@ -81,6 +80,13 @@ class GameConnection:
             )
             if event:
                 self._keep_newest_game(Game.model_validate_json(event["data"]))
+
+    async def _record_heartbeat(self, now_ms: int) -> None:
+        # Outside a lobby, opponents read this heartbeat when they record their own.
+        await self._change_game(
+            partial(Game.record_presence, last_frame_at_ms=self._last_frame_at_ms),
+            should_publish=self._game.is_lobby_open(now_ms),
+        )
 
     async def _create_state(self) -> GameStateMessage:
         game, now_ms = self._game, get_current_time_ms()
@@ -93,6 +99,7 @@ class GameConnection:
     async def _handle_frames(self) -> None:
         while True:
             frame = await self._receive_frame()
+            self._last_frame_at_ms = get_current_time_ms()
             if isinstance(frame, bytes):
                 await self._handle_audio(frame)
                 await send_message(self._websocket, AudioAcknowledgedMessage())

@@ -44,7 +44,7 @@ class PromptListener:
         await self._speech.count_request(self._user)
         # Nothing is awaited between these two calls, so a run keeps its slot from wall to wall.
         self.close_utterance()
-        self._slot.enter_context(self._speech.pool.reserve_slot())
+        self._slot.enter_context(self._speech.reserve_live_slot(self._user))
         question = self._track.find_question(prompt_index)
         texts = question.options if question else [self._track.walls[prompt_index]]
         distractors = [wall for wall in self._track.walls if wall not in texts]

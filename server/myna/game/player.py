@@ -3,7 +3,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, Field
 
 from myna.game.track import PROMPT_COUNT
 
@@ -37,6 +37,8 @@ class Player(BaseModel):
     display_name: str | None
     joined_at_ms: int
     last_seen_at_ms: int
+    last_frame_at_ms: int = Field(default_factory=lambda fields: fields["last_seen_at_ms"])
+    """Precedes `last_seen_at_ms` while the server has not noticed that the network is lost."""
     has_left: bool = False
     paused_at_ms: int | None = None
     paused_duration_ms: int = 0

@@ -91,9 +91,11 @@ class Game(BaseModel):
         others = [other for other in self.players if other.user_id != player.user_id]
         self._set_lobby_players([*others, player], now_ms)
 
-    def record_presence(self, player: Player, now_ms: int) -> None:
+    def record_presence(self, player: Player, now_ms: int, *, last_frame_at_ms: int) -> None:
         """Mark `player` as connected, and remove disconnected players from an open lobby."""
         player.last_seen_at_ms = now_ms
+        # A replaced socket reports its older frame until it times out.
+        player.last_frame_at_ms = max(player.last_frame_at_ms, last_frame_at_ms)
         present_players = [
             other for other in self.players if other.get_status(now_ms) is PlayerStatus.PLAYING
         ]
@@ -103,9 +105,9 @@ class Game(BaseModel):
     def reconnect_player(self, player: Player, now_ms: int) -> None:
         """Exclude the time without a connection from a solo run."""
         if self._can_pause(now_ms) and player.paused_at_ms is None:
-            disconnected_at_ms = max(player.last_seen_at_ms, self.lobby_closes_at_ms)
+            disconnected_at_ms = max(player.last_frame_at_ms, self.lobby_closes_at_ms)
             player.paused_duration_ms += now_ms - disconnected_at_ms
-        self.record_presence(player, now_ms)
+        self.record_presence(player, now_ms, last_frame_at_ms=now_ms)
 
     def remove_player(self, player: Player, now_ms: int) -> None:
         player.has_left = True
@@ -118,7 +120,7 @@ class Game(BaseModel):
         elif not is_paused and player.paused_at_ms is not None:
             player.paused_duration_ms += now_ms - player.paused_at_ms
             player.paused_at_ms = None
-        self.record_presence(player, now_ms)
+        self.record_presence(player, now_ms, last_frame_at_ms=now_ms)
 
     def answer_prompt(
         self, player: Player, now_ms: int, *, prompt_index: int, spoken_text: str | None
@@ -129,7 +131,7 @@ class Game(BaseModel):
         outcome = self._get_outcome(player, now_ms, spoken_text)
         player.results.append(PromptResult(outcome=outcome, spoken_text=spoken_text))
         player.prompt_offset_ms = self._get_play_time_ms(player, now_ms)
-        self.record_presence(player, now_ms)
+        self.record_presence(player, now_ms, last_frame_at_ms=now_ms)
 
     def _get_outcome(self, player: Player, now_ms: int, spoken_text: str | None) -> PromptOutcome:
         if spoken_text is None:

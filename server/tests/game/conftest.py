@@ -10,8 +10,7 @@ from tests.game.builders import TRACK
 
 
 @pytest.fixture
-def quick_start(monkeypatch):
-    """Starts games on TRACK, without a countdown."""
+def fixed_track_without_countdown(monkeypatch):
     monkeypatch.setattr(state, "COUNTDOWN_MS", 0)
     monkeypatch.setattr(
         router, "draw_track", lambda level: TRACK.model_copy(update={"level": level.number})

@@ -3,7 +3,7 @@ import pytest
 from tests.game.builders import CORRECT_TEXTS
 from tests.game.playing import finish_by_skipping, finish_by_voice
 
-pytestmark = pytest.mark.usefixtures("quick_start")
+pytestmark = pytest.mark.usefixtures("fixed_track_without_countdown")
 
 
 async def list_open_numbers(learner):

@@ -37,7 +37,7 @@ def test_disconnected_player_is_removed_from_the_lobby():
     game = build_lobby(0, 10_000)
     present_player = game.players[1]
 
-    game.record_presence(present_player, 10_000)
+    game.record_presence(present_player, 10_000, last_frame_at_ms=10_000)
 
     assert game.players == [present_player]
 

@@ -8,7 +8,7 @@ from dev.clients import create_client
 from myna.game import state as game_state
 from tests.game.playing import finish_by_skipping, get_opponent
 
-pytestmark = pytest.mark.usefixtures("quick_start")
+pytestmark = pytest.mark.usefixtures("fixed_track_without_countdown")
 
 
 @pytest.fixture

@@ -61,11 +61,31 @@ def test_pause_stops_only_a_solo_clock(player_count, expected_ms):
 @pytest.mark.parametrize(("player_count", "expected_ms"), [(1, 3000), (2, 60_000)])
 def test_disconnection_stops_only_a_solo_clock(player_count, expected_ms):
     game, player, *_ = build_started_game(player_count)
-    game.record_presence(player, 3000)
+    game.record_presence(player, 3000, last_frame_at_ms=3000)
 
     game.reconnect_player(player, 60_000)
 
     assert game.get_duration_ms(player, 60_000) == expected_ms
+
+
+def test_solo_clock_stops_at_the_last_frame_of_a_socket_that_stayed_open():
+    game, player = build_started_game()
+    game.record_presence(player, 12_000, last_frame_at_ms=2000)
+
+    game.reconnect_player(player, 13_000)
+
+    assert game.get_duration_ms(player, 13_000) == 2000
+
+
+def test_heartbeat_of_a_replaced_socket_does_not_exclude_an_outage_twice():
+    game, player = build_started_game()
+    game.record_presence(player, 3000, last_frame_at_ms=2000)
+    game.reconnect_player(player, 13_000)
+    game.record_presence(player, 15_000, last_frame_at_ms=2000)
+
+    game.reconnect_player(player, 16_000)
+
+    assert game.get_duration_ms(player, 16_000) == 2000
 
 
 def test_answer_is_revealed_only_for_answered_questions():

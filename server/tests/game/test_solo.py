@@ -7,7 +7,7 @@ from myna.speech.streaming import recording
 from tests.game.builders import CORRECT_TEXTS, WALLS
 from tests.game.playing import finish_by_skipping, finish_by_voice, send_speech
 
-pytestmark = pytest.mark.usefixtures("quick_start")
+pytestmark = pytest.mark.usefixtures("fixed_track_without_countdown")
 
 
 @pytest.fixture
