@@ -1,7 +1,7 @@
 import type { Samples } from '@/domain/audio';
 
 import { AudioFrameQueue } from './AudioFrameQueue';
-import { ApiError, type ErrorCode } from './errors';
+import { ApiError, isTransientError } from './errors';
 import type {
   GameClientMessage,
   GameServerMessage,
@@ -13,14 +13,6 @@ import { type ApiSocket, openSocket } from './socket';
 export const RECONNECT_DELAY_MS = 1_500;
 // The server sends a state every three seconds. A lost network often closes no socket.
 export const IDLE_TIMEOUT_MS = 8_000;
-
-const TRANSIENT_ERROR_CODES: ErrorCode[] = [
-  'offline',
-  'timeout',
-  'service_unavailable',
-  'speech_busy',
-  'audio_too_long',
-];
 
 interface GameListeners {
   onState: (state: GameStateMessage) => void;
@@ -36,6 +28,7 @@ export class GameConnection {
   private audioQueue: AudioFrameQueue | null = null;
   private timeout: ReturnType<typeof setTimeout> | undefined;
   private hasJoined = false;
+  private hasFinished = false;
   private isPaused = false;
 
   constructor(
@@ -95,7 +88,13 @@ export class GameConnection {
       this.audioQueue?.acknowledgeFrame();
       return;
     }
+    if (this.hasFinished && message.phase !== 'finished') {
+      // The game expired while the app was suspended, so rejoining it has started another one.
+      this.leaveGame();
+      return;
+    }
     this.hasJoined = true;
+    this.hasFinished = message.phase === 'finished';
     this.audioQueue ??= new AudioFrameQueue((frame) => this.socket?.send(frame));
     this.listeners.onState(message);
     const isOver = message.standings.every(({ status }) => ['finished', 'left'].includes(status));
@@ -104,7 +103,8 @@ export class GameConnection {
 
   private handleClose(error: ApiError): void {
     this.disconnect();
-    if (this.hasJoined && TRANSIENT_ERROR_CODES.includes(error.code)) {
+    const canRejoin = isTransientError(error) || error.code === 'audio_too_long';
+    if (this.hasJoined && canRejoin) {
       this.timeout = setTimeout(() => this.connect(), RECONNECT_DELAY_MS);
       this.listeners.onInterruption(error);
     } else {

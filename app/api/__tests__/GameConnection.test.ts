@@ -36,6 +36,19 @@ it('rejoins the same run and restores its pause after the socket closes', () => 
   expect(listSentGameMessages()).toEqual([JOIN_MESSAGE, { type: 'setPaused', isPaused: true }]);
 });
 
+it('keeps reconnecting while the API refuses connections', () => {
+  const { onFailure } = openConnection();
+  emitGameState();
+
+  range(3).forEach(() => {
+    getGameSocket().emitClose();
+    jest.advanceTimersByTime(RECONNECT_DELAY_MS);
+  });
+
+  expect(FakeWebSocket.instances).toHaveLength(4);
+  expect(onFailure).not.toHaveBeenCalled();
+});
+
 it('replaces a socket that receives nothing', () => {
   openConnection();
   emitGameState();
@@ -81,4 +94,16 @@ it('closes once no player is left in the game', () => {
   });
 
   expect(getGameSocket().readyState).toBe(FakeWebSocket.CLOSED);
+});
+
+it('leaves the game that replaces a finished race after it has expired', () => {
+  const { onState } = openConnection();
+  emitGameState({ phase: 'finished' });
+  getGameSocket().emitClose();
+  jest.advanceTimersByTime(RECONNECT_DELAY_MS);
+
+  emitGameState({ phase: 'lobby' });
+
+  expect(listSentGameMessages().at(-1)).toEqual({ type: 'leave' });
+  expect(onState).toHaveBeenCalledTimes(1);
 });

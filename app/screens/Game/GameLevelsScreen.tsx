@@ -37,7 +37,7 @@ export function GameLevelsScreen({ navigation }: ScreenProps<'GameLevels'>): Rea
         <LockedState
           pose="running"
           title={t('game.map.tagline')}
-          message={t('errors.premium_required')}
+          message={t('game.map.premiumMessage')}
           actionLabel={t('game.map.unlock')}
           onUnlock={() => navigation.navigate('Paywall')}
         />

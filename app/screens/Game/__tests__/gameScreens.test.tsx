@@ -1,6 +1,7 @@
 import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
+import { RECONNECT_DELAY_MS } from '@/api/GameConnection';
 import type { GameMode, GameRunResult, GameStateMessage } from '@/api/generated';
 import { listRecords } from '@/database/records';
 import type { Services } from '@/services/types';
@@ -201,5 +202,62 @@ describe('GameRunScreen', () => {
 
     const activities = await database.read((connection) => listRecords(connection, 'activity'));
     expect(activities).toMatchObject([{ type: 'gameLevel', xp: 10, subjectId: '1' }]);
+  });
+});
+
+describe('a race whose socket closes', () => {
+  const RACE = {
+    raceId: 'race-1',
+    standings: [buildStanding(), buildStanding({ number: 2, isSelf: false })],
+  };
+
+  async function closeSocket(): Promise<void> {
+    await act(async () => getGameSocket().emitClose());
+  }
+
+  async function rejoinRun(state: Partial<GameStateMessage>): Promise<void> {
+    await act(() => jest.advanceTimersByTimeAsync(RECONNECT_DELAY_MS));
+    await updateState({ ...RACE, ...state });
+  }
+
+  it.each(['lobby', 'running'] as const)('says so in the phase %s', async (phase) => {
+    await renderRun({ ...RACE, phase }, 'race');
+
+    await closeSocket();
+
+    expect(screen.getByText('Reconnecting…')).toBeOnTheScreen();
+  });
+
+  it('joins again with the same runId', async () => {
+    await renderRun(RACE, 'race');
+    const [joinMessage] = listSentGameMessages();
+    await closeSocket();
+
+    await rejoinRun({ promptIndex: 1 });
+
+    expect(FakeWebSocket.instances).toHaveLength(2);
+    expect(listSentGameMessages()[0]).toEqual(joinMessage);
+  });
+
+  it('streams only the audio that follows the rejoin', async () => {
+    const { services } = await renderRun(RACE, 'race');
+    await closeSocket();
+    await emitSamples(services, 0.1);
+    await rejoinRun({ promptIndex: 1 });
+
+    await emitSamples(services, 0.1);
+
+    expect(countSentAudioFrames()).toBe(1);
+  });
+
+  it('records the run whose result was lost with the socket', async () => {
+    const { database } = await renderRun({ ...RACE, phase: 'guardian', promptIndex: 12 }, 'race');
+    await closeSocket();
+
+    await rejoinRun({ phase: 'finished', promptIndex: 13, result: RESULT });
+
+    await screen.findByText('Level 1 · New best time!');
+    const activities = await database.read((connection) => listRecords(connection, 'activity'));
+    expect(activities).toMatchObject([{ type: 'gameLevel' }]);
   });
 });

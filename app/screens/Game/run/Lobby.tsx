@@ -19,6 +19,7 @@ import {
 } from '@/design-system';
 import { formatDuration } from '@/domain/audio';
 import { GAME_TITLE } from '@/domain/game';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 
 import { PlayerAvatar, usePlayerName } from './PlayerAvatar';
 import { type Run, useRunClock } from './useGameRun';
@@ -26,11 +27,30 @@ import { type Run, useRunClock } from './useGameRun';
 const MAX_PLAYER_COUNT = 4;
 const AVATAR_SIZE = 60;
 
+const STATUSES = {
+  searching: { pose: 'thinking', titleKey: 'game.lobby.title', messageKey: 'game.lobby.message' },
+  matched: {
+    pose: 'running',
+    titleKey: 'game.lobby.matchedTitle',
+    messageKey: 'game.lobby.matchedMessage',
+  },
+  reconnecting: {
+    pose: 'concerned',
+    titleKey: 'game.reconnecting',
+    messageKey: 'game.race.disconnected',
+  },
+} as const;
+
+function getLobbyStatus({ state, interruption }: Run): keyof typeof STATUSES {
+  if (interruption) return 'reconnecting';
+  return state.standings.length > 1 ? 'matched' : 'searching';
+}
+
 function PlayerSlot({ player }: { player: PlayerStanding }): ReactNode {
   return (
     <Entrance style={styles.slot}>
       <PlayerAvatar player={player} size={AVATAR_SIZE} />
-      <Text variant="bodySmall" weight="semibold" numberOfLines={1}>
+      <Text variant="caption" weight="semibold" numberOfLines={1}>
         {usePlayerName(player)}
       </Text>
     </Entrance>
@@ -50,7 +70,12 @@ function EmptySlot(): ReactNode {
 
 function LobbyTimer({ run }: { run: Run }): ReactNode {
   return (
-    <Text role="timer" variant="display" align="center" style={styles.timer}>
+    <Text
+      role="timer"
+      variant={useIsNarrowWindow() ? 'hero' : 'display'}
+      align="center"
+      style={styles.timer}
+    >
       {formatDuration(useRunClock(run).phaseRemainingSeconds)}
     </Text>
   );
@@ -59,14 +84,14 @@ function LobbyTimer({ run }: { run: Run }): ReactNode {
 export function Lobby({ run, onPlaySolo }: { run: Run; onPlaySolo: () => void }): ReactNode {
   const { t } = useTranslation();
   const { standings } = run.state;
-  const hasOpponent = standings.length > 1;
+  const { pose, titleKey, messageKey } = STATUSES[getLobbyStatus(run)];
   const subtitle = t('game.race.subtitle', { number: run.level });
   const hero = (
     <>
       <Column justify="center" style={styles.timerArea}>
         <LobbyTimer run={run} />
       </Column>
-      <MascotHero pose={hasOpponent ? 'running' : 'thinking'} />
+      <MascotHero pose={pose} />
     </>
   );
 
@@ -79,10 +104,10 @@ export function Lobby({ run, onPlaySolo }: { run: Run; onPlaySolo: () => void })
     >
       <Column gap="xxs" aria-live="polite">
         <Text role="heading" variant="section" align="center">
-          {hasOpponent ? t('game.lobby.matchedTitle') : t('game.lobby.title')}
+          {t(titleKey)}
         </Text>
         <Text color="secondary" align="center">
-          {hasOpponent ? t('game.lobby.matchedMessage') : t('game.lobby.message')}
+          {t(messageKey)}
         </Text>
       </Column>
       <Row gap="xs" align="flex-start">

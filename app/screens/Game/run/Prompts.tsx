@@ -2,25 +2,28 @@ import checkmarkIcon from '@iconify-icons/fluent/checkmark-24-filled';
 import dismissIcon from '@iconify-icons/fluent/dismiss-24-filled';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { GameStateMessage, GuardianQuestionRead } from '@/api/generated';
-import { Card, Column, Entrance, Icon, Row, spacing, Text } from '@/design-system';
+import { Card, Column, Entrance, Icon, Row, spacing, Text, typography } from '@/design-system';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import type { Run } from './useGameRun';
 
-const MAX_HERO_TEXT_LENGTH = 14;
-const MAX_TITLE_TEXT_LENGTH = 21;
+// The average width of an extra-bold character, relative to the font size.
+const CHARACTER_WIDTH_RATIO = 0.6;
+const LARGE_TEXT_HEIGHT = 60;
 
 const OPTION_MARKS = {
   correct: { fill: 'success', icon: checkmarkIcon },
   incorrect: { fill: 'danger', icon: dismissIcon },
 } as const;
 
-function selectTextVariant({ length }: string): 'hero' | 'title' | 'section' {
-  if (length <= MAX_HERO_TEXT_LENGTH) return 'hero';
-  return length <= MAX_TITLE_TEXT_LENGTH ? 'title' : 'section';
+/** Returns the largest variant at which `text` fits one line of `lineWidth`, or else the smallest. */
+function selectTextVariant(text: string, lineWidth: number): 'hero' | 'title' | 'section' {
+  const maxFontSize = lineWidth / (text.length * CHARACTER_WIDTH_RATIO);
+  if (maxFontSize >= typography.hero.fontSize) return 'hero';
+  return maxFontSize >= typography.title.fontSize ? 'title' : 'section';
 }
 
 interface LargePromptProps {
@@ -32,13 +35,15 @@ interface LargePromptProps {
 
 /** Its height is the same for every wall, so that the scene above it does not move. */
 function LargePrompt({ label, text, detail }: LargePromptProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const variant = selectTextVariant(text, (width - 2 * spacing.lg) / fontScale);
   return (
     <Column>
       <Text variant="label" color="brand" align="center">
         {label}
       </Text>
-      <Entrance key={text} style={styles.largeText}>
-        <Text role="heading" variant={selectTextVariant(text)} weight="extrabold" align="center">
+      <Entrance key={text} style={[styles.largeText, { minHeight: LARGE_TEXT_HEIGHT * fontScale }]}>
+        <Text role="heading" variant={variant} weight="extrabold" align="center">
           {text}
         </Text>
       </Entrance>
@@ -132,7 +137,7 @@ export function GuardianPrompt({ state, promptIndex, actions }: PromptProps): Re
 }
 
 const styles = StyleSheet.create({
-  largeText: { minHeight: 60, justifyContent: 'center' },
+  largeText: { justifyContent: 'center' },
   detail: { minHeight: 44 },
   option: {
     flexDirection: 'row',

@@ -23,6 +23,7 @@ import {
 } from '@/design-system';
 import { formatDuration } from '@/domain/audio';
 import { GAME_TITLE, getOwnRank } from '@/domain/game';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { Standings } from './Standings';
 import { type Run, useRunClock } from './useGameRun';
@@ -47,6 +48,8 @@ export function RunHeader({ run, onPause }: { run: Run; onPause: () => void }): 
   const paddingTop = useSafeAreaInsets().top + spacing.sm;
   const { state, level: number } = run;
   const isRace = state.raceId !== null;
+  const isShortWindow = useIsShortWindow();
+  const hasRoomForStandings = !isShortWindow || state.promptIndex < state.walls.length;
   const promptCount = state.walls.length + state.questions.length;
   const rankLabel = t('game.race.rank', { rank: getOwnRank(state), total: state.standings.length });
 
@@ -62,8 +65,8 @@ export function RunHeader({ run, onPause }: { run: Run; onPause: () => void }): 
           />
         ) : (
           <FlowHeader
-            title={GAME_TITLE}
-            subtitle={t('game.run.subtitle', { number })}
+            title={t('game.level', { number })}
+            subtitle={t('game.run.solo')}
             progress={{ fraction: state.promptIndex / promptCount, segmentCount: promptCount }}
             trailing={
               <Row gap="xxs">
@@ -74,7 +77,7 @@ export function RunHeader({ run, onPause }: { run: Run; onPause: () => void }): 
           />
         )}
       </ThemeProvider>
-      {isRace && <Standings state={state} />}
+      {isRace && hasRoomForStandings && <Standings state={state} />}
     </Column>
   );
 }

@@ -18,6 +18,9 @@ import { usePause } from './usePause';
 import { useRunAudio } from './useRunAudio';
 import { Scene } from '../scene/Scene';
 
+// Enough for a question with three long options at a large text size.
+const MAX_PANEL_HEIGHT_FRACTION = 0.75;
+
 const HAPTIC_PATTERNS = {
   broken: 'impact',
   brokenAfterStop: 'impact',
@@ -60,7 +63,10 @@ export function RunPage({ run, promptIndex, onRestart }: RunPageProps): ReactNod
         <Scene state={state} isStopped={isPaused || interruption !== null} />
         {isCountdown ? <Countdown run={run} /> : <ComboBadge state={state} />}
       </View>
-      <BottomPanel footer={<ListeningBar audio={audio} isReconnecting={interruption !== null} />}>
+      <BottomPanel
+        maxHeightFraction={MAX_PANEL_HEIGHT_FRACTION}
+        footer={<ListeningBar audio={audio} isReconnecting={interruption !== null} />}
+      >
         {isCountdown ? (
           <CountdownPrompt run={run} />
         ) : (

@@ -18,6 +18,8 @@ function StandingRow({ player, rank, promptCount }: StandingRowProps): ReactNode
   const { t } = useTranslation();
   const name = usePlayerName(player);
   const { status, promptIndex } = player;
+  const score =
+    status === 'finished' ? formatRunTime(player.durationMs) : `${promptIndex}/${promptCount}`;
   return (
     <Row gap="xs">
       <Text variant="caption" color="secondary" style={styles.figure}>
@@ -34,20 +36,27 @@ function StandingRow({ player, rank, promptCount }: StandingRowProps): ReactNode
       </Text>
       {status === 'left' || status === 'disconnected' ? (
         <Text variant="caption" color="secondary" numberOfLines={1} style={styles.progress}>
-          {status === 'left' ? t('game.race.left') : t('game.reconnecting')}
+          {t(`game.race.${status}`)}
         </Text>
       ) : (
-        <ProgressBar
-          label={name}
-          fraction={promptIndex / promptCount}
-          fill={getPlayerFill(player)}
-          height={8}
-          style={styles.progress}
-        />
+        <>
+          <ProgressBar
+            label={name}
+            fraction={promptIndex / promptCount}
+            fill={getPlayerFill(player)}
+            height={8}
+            style={styles.progress}
+          />
+          <Text
+            variant="caption"
+            color="secondary"
+            align="right"
+            style={[styles.figure, styles.score]}
+          >
+            {score}
+          </Text>
+        </>
       )}
-      <Text variant="caption" color="secondary" align="right" style={[styles.figure, styles.score]}>
-        {status === 'finished' ? formatRunTime(player.durationMs) : `${promptIndex}/${promptCount}`}
-      </Text>
     </Row>
   );
 }
@@ -72,7 +81,7 @@ export function Standings({ state }: { state: GameStateMessage }): ReactNode {
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   figure: { flexShrink: 0, fontVariant: ['tabular-nums'] },
-  name: { width: '24%' },
+  name: { width: '29%' },
   progress: { flex: 1 },
   score: { minWidth: 40 },
 });

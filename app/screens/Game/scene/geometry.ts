@@ -1,7 +1,7 @@
 /** Distances in the scene, which is drawn at this size and then scaled to fit the screen. */
 export const STAGE_WIDTH = 390;
-/** From the bottom edge to the top of a wall's label. */
-export const STAGE_HEIGHT = 310;
+/** From the bottom edge to the top of a wall's two-line label. */
+export const STAGE_HEIGHT = 330;
 /** The height of the ground, including the part behind the panel. */
 export const GROUND_Y = 92;
 /** The left edge of an obstacle at which the runner has stopped. */

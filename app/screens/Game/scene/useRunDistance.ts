@@ -13,6 +13,8 @@ import type { GameStateMessage } from '@/api/generated';
 import { getStopDistance, OBSTACLE_X, STAGE_WIDTH } from './geometry';
 
 const SPRINT_PIXELS_PER_MS = 0.6;
+// The scene must not fall behind a player who breaks walls faster than the runner sprints.
+const MAX_SPRINT_MS = 650;
 const VISIBLE_DISTANCE = STAGE_WIDTH - OBSTACLE_X;
 const MIN_APPROACH_MS = 600;
 
@@ -31,7 +33,7 @@ export function useRunDistance(state: GameStateMessage, isMoving: boolean): Shar
   useEffect(() => {
     if (!isMoving) return;
     const sprintEnd = Math.max(distance.get(), previousStop, nextStop - VISIBLE_DISTANCE);
-    const sprintMs = (sprintEnd - distance.get()) / SPRINT_PIXELS_PER_MS;
+    const sprintMs = Math.min(MAX_SPRINT_MS, (sprintEnd - distance.get()) / SPRINT_PIXELS_PER_MS);
     const approachMs = Math.max(MIN_APPROACH_MS, getRemainingMs() - sprintMs);
     distance.set(
       withSequence(
