@@ -11,6 +11,7 @@ import { useSessionStore } from '@/stores/session';
 
 const BYTES_PER_BASE64_CHARACTER = 3 / 4;
 
+/** modules/backup-exclusion depends on this path. */
 function getPacksDirectory(userId: string): string {
   return `${userId}/packs`;
 }
