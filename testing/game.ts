@@ -58,7 +58,7 @@ export function buildStanding(overrides: Partial<PlayerStanding> = {}): PlayerSt
   };
 }
 
-function buildGameState(overrides: Partial<GameStateMessage> = {}): GameStateMessage {
+export function buildGameState(overrides: Partial<GameStateMessage> = {}): GameStateMessage {
   return {
     type: 'state',
     raceId: null,
