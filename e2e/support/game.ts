@@ -1,13 +1,7 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import { expect, type Locator, type Page, type WebSocket as PageSocket } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import type {
-  GameMode,
-  GamePhase,
-  GameServerMessage,
-  GameStateMessage,
-  SpeechClipCreate,
-} from '@/api/generated';
+import type { GameMode, GamePhase, GameServerMessage, GameStateMessage } from '@/api/generated';
 import { GAME_TITLE } from '@/domain/game';
 
 import { pressButton } from './lessons';
@@ -18,9 +12,44 @@ export const GAME_LEARNER = { targetLang: 'en', isPremium: true } as const;
 
 const PAUSE_SECONDS = 0.3;
 const POLL_OPTIONS = { intervals: [50], timeout: 30_000 };
-const RECOGNITION_TIMEOUT_MS = 4_000;
+const REPEAT_TIMEOUT_MS = 10_000;
+const PLAYBACK_RATE = 8;
 
-export function getCorrectAnswer(question: string): string {
+/** Exposed to the page by `enableVoice`. */
+declare function prepareSpeech(): Promise<void>;
+
+/** Runs in the page. Chromium reads the microphone's file when a capture starts. */
+function delayCaptureUntilSpeechIsPrepared(): void {
+  const getUserMedia = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+  navigator.mediaDevices.getUserMedia = async (constraints) => {
+    await prepareSpeech();
+    return getUserMedia(constraints);
+  };
+}
+
+/** Runs in the page. A question is still loaded and played to its end. */
+function acceleratePlayback(playbackRate: number): void {
+  const { play } = HTMLMediaElement.prototype;
+  HTMLMediaElement.prototype.play = function () {
+    this.playbackRate = playbackRate;
+    return play.call(this);
+  };
+}
+
+/** Runs in the page. */
+function closeSocketAtNextSend(): void {
+  const { send } = WebSocket.prototype;
+  WebSocket.prototype.send = function () {
+    WebSocket.prototype.send = send;
+    this.close();
+  };
+}
+
+function isGameSocket(socket: PageSocket): boolean {
+  return socket.url().endsWith('/game/play');
+}
+
+function getCorrectAnswer(question: string): string {
   const questions = beginnerLevels.levels.flatMap((level) => level.questions);
   return questions.find(({ text }) => text === question)?.answer ?? '';
 }
@@ -35,7 +64,7 @@ export class GamePlayer {
     private readonly microphoneFile?: string,
   ) {
     page.on('websocket', (socket) => {
-      if (!socket.url().endsWith('/game/play')) return;
+      if (!isGameSocket(socket)) return;
       socket.on('framereceived', ({ payload }) => {
         const message: GameServerMessage = JSON.parse(String(payload));
         if (message.type === 'state') this.lastState = message;
@@ -66,26 +95,21 @@ export class GamePlayer {
     await expect.poll(() => this.lastState?.phase, POLL_OPTIONS).toBe(phase);
   }
 
-  /** Says the walls before `endIndex`. Like a learner, it repeats what was not understood. */
-  async sayWalls(endIndex = this.state.walls.length): Promise<void> {
-    await expect(async () => {
-      const remainingWalls = this.state.walls.slice(this.state.promptIndex, endIndex);
-      if (remainingWalls.length === 0) return;
-      const durationMs = await this.setSpeech(remainingWalls.map(({ text }) => text).join('|'));
-      // Playing the word reopens the microphone, which then reads the new speech.
-      await pressButton(this.page, this.t('speech.listen'));
-      const timeout = durationMs + RECOGNITION_TIMEOUT_MS;
-      await expect.poll(() => this.state.promptIndex, { ...POLL_OPTIONS, timeout }).toBe(endIndex);
-    }).toPass({ intervals: [0], timeout: 90_000 });
+  /** Says the walls and answers before `endIndex` as they are due. Call it before the app opens. */
+  async enableVoice(endIndex: number): Promise<void> {
+    await this.page.exposeFunction('prepareSpeech', () => this.prepareSpeech(endIndex));
+    await this.page.addInitScript(delayCaptureUntilSpeechIsPrepared);
+    await this.page.addInitScript(acceleratePlayback, PLAYBACK_RATE);
   }
 
-  /** Prepares an answer while the audio of each question loads. An empty answer is silence. */
-  async answerQuestions(getAnswer: (question: string) => string): Promise<void> {
-    await this.page.route('**/speech/clips', async (route) => {
-      const { text }: SpeechClipCreate = route.request().postDataJSON();
-      if (this.state.phase === 'guardian') await this.setSpeech(getAnswer(text));
-      await route.continue();
-    });
+  /** Like a learner, it listens to a prompt that was not understood, and then says it again. */
+  async waitForPromptIndex(expectedIndex: number): Promise<void> {
+    while (this.state.promptIndex < expectedIndex) {
+      await expect
+        .poll(() => this.state.promptIndex, { ...POLL_OPTIONS, timeout: REPEAT_TIMEOUT_MS })
+        .toBeGreaterThan(this.state.promptIndex)
+        .catch(() => pressButton(this.page, this.t('speech.listen')));
+    }
   }
 
   private async skipPrompt(): Promise<void> {
@@ -98,13 +122,29 @@ export class GamePlayer {
     while (this.state.phase !== 'finished') await this.skipPrompt();
   }
 
+  /** Closes the game's socket at its next audio frame, and waits until the app has rejoined. */
+  async interruptConnection(): Promise<void> {
+    const nextSocket = this.page.waitForEvent('websocket', isGameSocket);
+    await this.page.evaluate(closeSocketAtNextSend);
+    await (await nextSocket).waitForEvent('framereceived');
+  }
+
   async leaveRace(): Promise<void> {
     await pressButton(this.page, this.t('common.close'));
     await pressButton(this.page, this.t('game.leave.confirm'));
   }
 
-  private setSpeech(text: string): Promise<number> {
+  /** One capture lasts for all remaining walls, or for one question. */
+  private async prepareSpeech(endIndex: number): Promise<void> {
+    const { walls, questions, promptIndex } = this.state;
+    const texts = [
+      ...walls.map(({ text }) => text),
+      ...questions.map(({ text }) => getCorrectAnswer(text)),
+    ];
+    const captureEndIndex = Math.max(walls.length, promptIndex + 1);
+    const speech = texts.slice(promptIndex, Math.min(captureEndIndex, endIndex)).join('|');
     const { microphoneFile } = this;
-    return setMicrophoneSpeech('en', text, { microphoneFile, pauseSeconds: PAUSE_SECONDS });
+    await setMicrophoneSpeech('en', speech, { microphoneFile, pauseSeconds: PAUSE_SECONDS });
+    await expect.poll(() => this.state.phase, POLL_OPTIONS).not.toBe('countdown');
   }
 }
