@@ -68,14 +68,14 @@ export function StateView({
   const maxDiameter = useIsShortWindow() ? 220 : 280;
   return (
     <Entrance style={styles.container}>
-      <Column gap="xs" align="center" justify="center" style={styles.message}>
+      <Column gap="xs" align="center" justify="center" style={styles.content}>
         <FlexibleArtwork minHeight={104} maxHeight={maxDiameter}>
           {(diameter) => <StateArtwork pose={pose} badge={badge} diameter={diameter} />}
         </FlexibleArtwork>
         <EmphasizedText role="heading" variant="title" align="center" emphasis={{ color: 'brand' }}>
           {title}
         </EmphasizedText>
-        <Text color="secondary" align="center">
+        <Text color="secondary" align="center" style={styles.message}>
           {message}
         </Text>
       </Column>
@@ -87,7 +87,8 @@ export function StateView({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, gap: spacing.lg },
-  message: { flexGrow: 1, paddingHorizontal: spacing.xs },
+  message: { maxWidth: 320 },
+  content: { flexGrow: 1, paddingHorizontal: spacing.xs },
   badge: {
     position: 'absolute',
     right: '4%',

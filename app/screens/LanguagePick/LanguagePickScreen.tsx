@@ -106,7 +106,7 @@ export function LanguagePickScreen({ navigation }: ScreenProps<'LanguagePick'>):
             onPress={() => selectLanguage(language)}
             style={styles.language}
           >
-            <Flag language={language} size={30} />
+            <Flag language={language} />
             <Text variant="bodySmall" weight="semibold" numberOfLines={1} adjustsFontSizeToFit>
               {t(`common.languages.${language}`)}
             </Text>
@@ -143,7 +143,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    paddingLeft: 10,
+    paddingLeft: spacing.xs,
     paddingRight: 0,
   },
   goalHeading: { paddingTop: spacing.xs },

@@ -8,8 +8,8 @@ import type { Plan } from '@/api/generated';
 import { ExitButton } from '@/components/Headers';
 import { LegalNotice } from '@/components/LegalNotice';
 import { MascotHero } from '@/components/MascotHero';
-import { ErrorState } from '@/components/states/QueryStates';
-import { Button, HeroPage, Page, Row, Text } from '@/design-system';
+import { QueryFallback } from '@/components/states/QueryStates';
+import { HeroPage, Page, Row, Text } from '@/design-system';
 import { useHasPremiumAccess } from '@/hooks/useAccount';
 import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import type { ScreenProps } from '@/navigators/types';
@@ -20,6 +20,7 @@ import { showToast } from '@/stores/toast';
 import { BenefitList } from './BenefitList';
 import { CheckoutFooter } from './CheckoutFooter';
 import { PlanList } from './PlanList';
+import { PurchasesUnavailable } from './PurchasesUnavailable';
 import { RestoreButton } from './RestoreButton';
 import { useCheckout } from './useCheckout';
 
@@ -46,10 +47,14 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     else navigation.goBack();
   }, [hasPremiumAccess, destination, navigation, t]);
 
-  if (!offers && offersQuery.error) {
+  if (!offers || !selectedOffer) {
     return (
       <Page header={<ExitButton kind="close" />}>
-        <ErrorState error={offersQuery.error} onRetry={offersQuery.refetch} />
+        {offers ? (
+          <PurchasesUnavailable />
+        ) : (
+          <QueryFallback query={offersQuery} skeletonHeights={[180, 160, 80, 80]} />
+        )}
       </Page>
     );
   }
@@ -57,7 +62,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   const header = (
     <Row justify="space-between">
       <ExitButton kind="close" />
-      {selectedOffer && <RestoreButton checkout={checkout} />}
+      <RestoreButton checkout={checkout} />
     </Row>
   );
   const hero = (
@@ -68,18 +73,19 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
       </Text>
     </MascotHero>
   );
-  const footer = selectedOffer ? (
-    <CheckoutFooter offer={selectedOffer} checkout={checkout} />
-  ) : (
-    <Button label={t('paywall.unavailable.action')} onPress={() => navigation.goBack()} />
-  );
   return (
-    <HeroPage gap="lg" growingPart="hero" header={header} hero={hero} footer={offers && footer}>
-      {/* The prices are always visible without scrolling. */}
+    <HeroPage
+      gap="lg"
+      growingPart="hero"
+      header={header}
+      hero={hero}
+      footer={<CheckoutFooter offer={selectedOffer} checkout={checkout} />}
+    >
+      {/* In a short window, the benefits would push the prices out of view. */}
       {!isShortWindow && <BenefitList />}
       <PlanList offers={offers} selectedOffer={selectedOffer} onSelect={setSelectedPlan} />
       {isShortWindow && <BenefitList />}
-      {selectedOffer && <LegalNotice />}
+      <LegalNotice />
     </HeroPage>
   );
 }

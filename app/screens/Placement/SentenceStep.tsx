@@ -72,7 +72,6 @@ export function SentenceStep({ sentence, header, actions }: SentenceStepProps): 
   );
   return (
     <HeroPage
-      growingPart={isShortWindow ? 'panel' : 'hero'}
       header={header}
       hero={
         !isShortWindow && (
