@@ -40,6 +40,7 @@ test('exam lessons and guides', async ({ page, t, signIn, captureScreen }) => {
   await captureScreen('exams-prep-practice');
   await answerQuestions(page, t, lesson?.practice.questions ?? []);
   await pressButton(page, t('lesson.finish'));
+  await page.getByText('+30').waitFor();
   await captureScreen('exams-prep-summary');
   await pressButton(page, t('common.done'));
   await page

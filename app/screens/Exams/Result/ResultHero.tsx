@@ -28,10 +28,16 @@ export function ResultHero({
             <Row gap="xxs" align="baseline">
               <CountUp
                 variant="display"
+                style={styles.number}
                 value={total * 2}
                 formatValue={(halfBands) => formatBand(halfBands / 2)}
               />
-              <Text variant="cardTitle" color="secondary" maxFontSizeMultiplier={1.2}>
+              <Text
+                variant="cardTitle"
+                color="secondary"
+                maxFontSizeMultiplier={1}
+                style={styles.number}
+              >
                 /{maxBand}
               </Text>
             </Row>
@@ -56,4 +62,6 @@ export function ResultHero({
 const styles = StyleSheet.create({
   hero: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingBottom: spacing.md },
   text: { zIndex: 1 },
+  // On a narrow phone the band overlaps the halo instead of wrapping.
+  number: { flexShrink: 0 },
 });
