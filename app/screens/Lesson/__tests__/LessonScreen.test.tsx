@@ -53,7 +53,7 @@ it('resumes a downloaded lesson at the stored step', async () => {
   expect(await screen.findByText('Step 3 of 6 · Reading')).toBeOnTheScreen();
 });
 
-it('has stored a step by the time it is shown', async () => {
+it('stores the step that is shown', async () => {
   const { database } = await renderOffline();
 
   await pressTexts('Next: vocabulary');
