@@ -85,7 +85,7 @@ it('replays the model phrase and then the recording after a score', async () => 
     .reply(() => new Promise((resolve) => (resolveClipRequest = resolve)));
   const { services } = await renderDrill(90);
 
-  await act(async () => resolveClipRequest([200, { audioUrl: '/media/clip.mp3' }]));
+  resolveClipRequest([200, { audioUrl: '/media/clip.mp3' }]);
 
   await waitFor(() => {
     const uris = jest.mocked(services.audioPlayer.playSound).mock.calls.map(([uri]) => uri);
