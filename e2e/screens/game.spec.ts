@@ -115,7 +115,7 @@ test('level map', async ({ page, signIn, t, captureScreen }) => {
   await captureScreen('game-map-5-locked-level');
 
   await expirePremium(page);
-  await expect(page.getByText(t('game.map.unlock'))).toBeVisible();
+  await expect(page.getByText(t('common.seePremium'))).toBeVisible();
   await captureScreen('game-map-6-locked');
 });
 

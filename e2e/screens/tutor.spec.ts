@@ -152,6 +152,6 @@ test('scenarios', async ({ page, context, signIn, t, captureScreen }) => {
 
   await pressButton(page, t('common.done'));
   await expirePremium(page);
-  await expect(page.getByText(t('tutor.unlock'))).toBeVisible();
+  await expect(page.getByText(t('common.seePremium'))).toBeVisible();
   await captureScreen('scenario-11-locked');
 });

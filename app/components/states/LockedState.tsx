@@ -1,5 +1,6 @@
 import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import type { ComponentProps, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/design-system';
 
@@ -9,16 +10,16 @@ interface LockedStateProps extends Pick<
   ComponentProps<typeof StateView>,
   'pose' | 'title' | 'message'
 > {
-  actionLabel: string;
   onUnlock: () => void;
 }
 
 /** Fills the Page of a feature that needs premium access. */
-export function LockedState({ actionLabel, onUnlock, ...props }: LockedStateProps): ReactNode {
+export function LockedState({ onUnlock, ...props }: LockedStateProps): ReactNode {
+  const { t } = useTranslation();
   return (
     <StateView
       badge={{ icon: lockIcon, fill: 'lemon' }}
-      actions={<Button label={actionLabel} onPress={onUnlock} />}
+      actions={<Button label={t('common.seePremium')} onPress={onUnlock} />}
       {...props}
     />
   );

@@ -1,17 +1,17 @@
-import lockIcon from '@iconify-icons/fluent/lock-closed-24-filled';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorCode } from '@/api/errors';
 import { TitleHeader } from '@/components/Headers';
+import { LockedState } from '@/components/states/LockedState';
 import { OfflineShortcuts } from '@/components/states/OfflineShortcuts';
 import { QueryFallback } from '@/components/states/QueryStates';
-import { StateView } from '@/components/states/StateView';
-import { Button, Page } from '@/design-system';
+import { Page } from '@/design-system';
 import type { QueryState } from '@/hooks/useCachedQuery';
 
-function LockedState(): ReactNode {
+/** The loading, offline, error or locked state of an exam screen. */
+export function ExamFallback({ query }: { query: Omit<QueryState<unknown>, 'data'> }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
@@ -21,23 +21,14 @@ function LockedState(): ReactNode {
   }
 
   return (
-    <StateView
-      pose="neutral"
-      badge={{ icon: lockIcon, fill: 'lemon' }}
-      title={t('exams.locked.title')}
-      message={t('exams.locked.message')}
-      actions={<Button label={t('lesson.locked.action')} onPress={openPaywall} />}
-    />
-  );
-}
-
-/** The loading, offline, error or locked state of an exam screen. */
-export function ExamFallback({ query }: { query: Omit<QueryState<unknown>, 'data'> }): ReactNode {
-  const { t } = useTranslation();
-  return (
     <Page header={<TitleHeader hasBackButton title={t('practice.exams.title')} />}>
       {getErrorCode(query.error) === 'premium_required' ? (
-        <LockedState />
+        <LockedState
+          pose="neutral"
+          title={t('exams.locked.title')}
+          message={t('exams.locked.message')}
+          onUnlock={openPaywall}
+        />
       ) : (
         <QueryFallback query={query} offlineContent={<OfflineShortcuts />} />
       )}

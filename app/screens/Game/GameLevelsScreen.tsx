@@ -38,7 +38,6 @@ export function GameLevelsScreen({ navigation }: ScreenProps<'GameLevels'>): Rea
           pose="running"
           title={t('game.map.tagline')}
           message={t('game.map.premiumMessage')}
-          actionLabel={t('game.map.unlock')}
           onUnlock={() => navigation.navigate('Paywall')}
         />
       )}

@@ -29,7 +29,6 @@ export function LockedLesson({ lessonId }: { lessonId: string }): ReactNode {
         pose="neutral"
         title={t('lesson.locked.title')}
         message={t('lesson.locked.message')}
-        actionLabel={t('lesson.locked.action')}
         onUnlock={() => navigation.dispatch(StackActions.replace('Paywall', { destination }))}
       />
     </Page>

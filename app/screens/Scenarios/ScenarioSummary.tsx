@@ -51,7 +51,7 @@ export function ScenarioSummary({
         <StatTile
           picture={pencilPicture}
           value={corrections.length}
-          label={t('tutor.scenario.summary.corrections')}
+          label={t('tutor.scenario.summary.corrections', { count: corrections.length })}
         />
       </Row>
       {corrections.map((correction, index) => (

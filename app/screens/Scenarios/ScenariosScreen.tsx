@@ -21,7 +21,6 @@ export function ScenariosScreen({ navigation }: ScreenProps<'Scenarios'>): React
           pose="speaking"
           title={t('tutor.scenarios.locked.title')}
           message={t('tutor.scenarios.locked.message')}
-          actionLabel={t('tutor.unlock')}
           onUnlock={() => navigation.navigate('Paywall')}
         />
       )}

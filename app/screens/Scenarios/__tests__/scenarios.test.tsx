@@ -69,7 +69,7 @@ describe('list', () => {
   it('links a free user to the Paywall', async () => {
     const { navigationActions } = await renderScreen(ScenariosScreen);
 
-    await pressTexts('Unlock with Premium');
+    await pressTexts('See Premium');
 
     expect(navigationActions).toMatchObject([{ payload: { name: 'Paywall' } }]);
   });
