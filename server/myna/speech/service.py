@@ -1,8 +1,10 @@
 """Scores and transcribes uploads on the speech pool, and stores attempts."""
 
-from collections.abc import Iterator
+import asyncio
+from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import partial
 from typing import Annotated
 from uuid import UUID
 
@@ -33,12 +35,11 @@ from myna.users.models import User
 
 
 @dataclass(frozen=True)
-class ScoredRecording:
+class Recording:
     attempt_id: UUID
     language: TargetLanguage
     ref_text: str
     samples: Samples
-    result: PronunciationScore
 
 
 class SpeechService:
@@ -61,11 +62,11 @@ class SpeechService:
         await self.count_request(user)
         with self.pool.reserve_slot():
             samples = await self._decode_upload(form.audio)
-            result = await self.pool.run_in_reserved_slot(
+            compute_score = partial(
                 score_samples, self.recognizer, samples, form.target_lang, form.ref_text
             )
-            recording = ScoredRecording(form.id, form.target_lang, form.ref_text, samples, result)
-            return await self.save_attempt(user, recording)
+            recording = Recording(form.id, form.target_lang, form.ref_text, samples)
+            return await self.create_attempt(user, recording, compute_score)
 
     async def transcribe_upload(self, user: User, form: TranscriptionCreate) -> Transcription:
         await self.count_request(user)
@@ -79,18 +80,23 @@ class SpeechService:
                 form.expected_phrases,
             )
 
-    async def save_attempt(self, user: User, recording: ScoredRecording) -> SpeechAttemptRead:
-        """Store the attempt and its audio. The caller holds a slot of the pool."""
+    async def create_attempt(
+        self, user: User, recording: Recording, compute_score: Callable[[], PronunciationScore]
+    ) -> SpeechAttemptRead:
+        """Score and store `recording`. The caller holds a slot of the pool."""
         audio_path = f"{get_recording_prefix(user.id)}/attempts/{recording.attempt_id}.mp3"
-        # MP3 plays on every device, which a browser's WebM does not.
-        mp3 = await self.pool.run_in_reserved_slot(encode_mp3, recording.samples)
+        result, mp3 = await asyncio.gather(
+            self.pool.run_in_reserved_slot(compute_score),
+            # MP3 plays on every device, which a browser's WebM does not.
+            self.pool.run_in_reserved_slot(encode_mp3, recording.samples),
+        )
         attempt = SpeechAttempt(
             user_id=user.id,
             id=recording.attempt_id,
             target_lang=recording.language,
             ref_text=recording.ref_text,
             audio_path=audio_path,
-            **dict(recording.result),
+            **dict(result),
         )
         values = {name: getattr(attempt, name) for name in SpeechAttempt.model_fields}
         async with open_account_transaction(self._resources, user.id) as session:
@@ -105,7 +111,7 @@ class SpeechService:
             audio_url=self._resources.media_storage.create_signed_url(audio_path),
             duration_seconds=round(get_duration_seconds(recording.samples), 2),
             levels=compute_waveform_levels(recording.samples),
-            **dict(recording.result),
+            **dict(result),
         )
 
     async def _decode_upload(self, upload: UploadFile) -> Samples:

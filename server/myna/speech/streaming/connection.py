@@ -13,7 +13,7 @@ from myna.speech.audio.pcm import Samples
 from myna.speech.errors import NoSpeechDetectedError, UtteranceTimeoutError
 from myna.speech.limits import MAX_RECORDING_SECONDS
 from myna.speech.scoring.scorer import PronunciationScorer
-from myna.speech.service import ScoredRecording, SpeechService
+from myna.speech.service import Recording, SpeechService
 from myna.speech.streaming.messages import (
     ControlMessage,
     FinalScoreMessage,
@@ -94,9 +94,8 @@ class SpeechConnection:
             return PartialScoreMessage(utterance_id=utterance_id, words=words)
 
         samples = await self._receive_recording(start.sample_rate, process_chunk)
-        result = await self._run_blocking(scorer.finish_utterance)
-        recording = ScoredRecording(utterance_id, language, text, samples, result)
-        attempt = await self._service.save_attempt(self._user, recording)
+        recording = Recording(utterance_id, language, text, samples)
+        attempt = await self._service.create_attempt(self._user, recording, scorer.finish_utterance)
         return FinalScoreMessage(utterance_id=utterance_id, attempt=attempt)
 
     async def _transcribe_utterance(
