@@ -26,7 +26,7 @@ test('a solo level played by voice earns stars and starts the streak', async ({
 
   await expect(page.getByRole('heading', { name: t('game.summary.cleared') })).toBeVisible();
   await expect(page.getByText(t('game.goals.guardian', { value: 3, target: 3 }))).toBeVisible();
-  await expect(page.getByText(`1${t('progress.dayStreak')}`)).toBeVisible();
+  await expect(page.getByText(`1${t('progress.dayStreak', { count: 1 })}`)).toBeVisible();
   await pressButton(page, t('game.summary.map'));
   await expect(player.getLevelButton(1)).toHaveAccessibleName(/[23] of 3 stars/);
 });

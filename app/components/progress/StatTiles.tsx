@@ -47,15 +47,15 @@ export function XpTile({ xp }: { xp: number }): ReactNode {
 /** The figures of a summary screen: XP earned, the activity's own score, and the streak. */
 export function SummaryStats({ xp, score }: { xp: number; score?: StatTileProps }): ReactNode {
   const { t } = useTranslation();
-  const { data: summary } = useActivitySummary();
+  const dayCount = useActivitySummary().data?.streak.current ?? 0;
   return (
     <Row gap="xs" align="stretch">
       <XpTile xp={xp} />
       {score && <StatTile {...score} />}
       <StatTile
         picture={firePicture}
-        value={summary?.streak.current ?? 0}
-        label={t('progress.dayStreak')}
+        value={dayCount}
+        label={t('progress.dayStreak', { count: dayCount })}
       />
     </Row>
   );

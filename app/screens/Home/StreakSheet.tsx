@@ -48,7 +48,11 @@ export function StreakSheet({
   return (
     <Sheet title={t('home.streak.title')} {...sheetProps}>
       <Row gap="sm" align="stretch">
-        <StatTile picture={firePicture} value={streak.current} label={t('progress.dayStreak')} />
+        <StatTile
+          picture={firePicture}
+          value={streak.current}
+          label={t('progress.dayStreak', { count: streak.current })}
+        />
         <StatTile picture={trophyPicture} value={streak.best} label={t('home.streak.best')} />
       </Row>
       <Card>

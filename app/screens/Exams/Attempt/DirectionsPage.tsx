@@ -59,7 +59,7 @@ function StageLength({ attempt, stage }: DirectionsPageProps): ReactNode {
         <StatTile
           picture={memoPicture}
           value={String(length.questionCount)}
-          label={t('exams.stage.questions')}
+          label={t('exams.directions.questions', { count: length.questionCount })}
         />
         <StatTile
           picture={stopwatchPicture}
