@@ -18,9 +18,9 @@ export function Halo({ diameter, style, children }: HaloProps): ReactNode {
   const backgroundColor = isOnFill ? applyOpacity(WHITE, 0.16) : applyOpacity(fills.brand, 0.09);
   return (
     <Column align="center" justify="center" style={[{ pointerEvents: 'box-none' }, style]}>
-      {[diameter, diameter * 0.8].map((size) => (
+      {[diameter, diameter * 0.8].map((size, index) => (
         <View
-          key={size}
+          key={index}
           style={{
             position: 'absolute',
             pointerEvents: 'none',

@@ -38,8 +38,8 @@ export function CardPicture({ picture, index, isRevealed }: CardPictureProps): R
       <Column justify="center" style={styles.artwork}>
         <FlexibleArtwork minHeight={56} maxHeight={220}>
           {(size) => (
-            <Halo diameter={size * 1.9} style={{ height: size }}>
-              <Halo diameter={size * 1.2}>
+            <Halo diameter={size * 1.45} style={{ height: size }}>
+              <Halo diameter={size * 0.92}>
                 {isPictureVisible ? (
                   <Icon icon={getPicture(picture)} size={size * 0.82} />
                 ) : (
